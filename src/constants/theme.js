@@ -1,0 +1,72 @@
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
+
+export const RADII = { control: 10, card: 14, sheet: 24 };
+
+/** The drawn height of a button; `hitSlop` extends its touch target to `MIN_TOUCH_SIZE`. */
+export const CONTROL_HEIGHT = 36;
+
+export const MIN_TOUCH_SIZE = 44;
+
+export const FONTS = {
+  regular: 'IBMPlexSansThai_400Regular',
+  medium: 'IBMPlexSansThai_500Medium',
+  semibold: 'IBMPlexSansThai_600SemiBold',
+  mono: 'IBMPlexMono_500Medium',
+};
+
+export const THEMES = {
+  Paper: {
+    name: 'Paper',
+    isDark: false,
+    colors: {
+      background: '#F1ECE0',
+      surface: '#FBF8F1',
+      raised: '#E9E2D2',
+      display: '#FFFDF8',
+      border: '#D8CFBB',
+      text: '#1E2433',
+      muted: '#5C6475',
+      accent: '#9A5200',
+      signal: '#0B7268',
+      modulation: '#6441C7',
+      danger: '#B42318',
+      onAccent: '#FFFDF8',
+      selected: '#F5E2C0',
+      scrim: '#1E243399',
+      knobTop: '#FFFFFF',
+      knobBottom: '#E4DCC8',
+      keyBed: '#BFB49A',
+    },
+  },
+  Night: {
+    name: 'Night',
+    isDark: true,
+    colors: {
+      background: '#0A0E17',
+      surface: '#121A29',
+      raised: '#1C2739',
+      display: '#060910',
+      border: '#26334A',
+      text: '#F1F5F9',
+      muted: '#94A3B8',
+      accent: '#FBBF24',
+      signal: '#2DD4BF',
+      modulation: '#A78BFA',
+      danger: '#F87171',
+      onAccent: '#1A1304',
+      selected: '#333128',
+      scrim: '#000000B3',
+      knobTop: '#2C3A52',
+      knobBottom: '#151E2E',
+      keyBed: '#060910',
+    },
+  },
+};
+
+export const THEME_NAMES = Object.keys(THEMES);
+
+/** Returns the `#RRGGBB` value of `color` with `opacity` (0..1) as its alpha channel. */
+export function withOpacity(color, opacity) {
+  const alpha = Math.round(opacity * 255);
+  return `${color}${alpha.toString(16).padStart(2, '0')}`;
+}

@@ -1,0 +1,22 @@
+import { SPACING } from '../constants/theme.js';
+
+// Below the 768 points of a tablet's short side, which loses its bars to the safe area.
+const TABLET_MIN_SIDE = 600;
+const SHORT_PORTRAIT_HEIGHT = 700;
+const SHORT_LANDSCAPE_HEIGHT = 340;
+
+/** Classifies the root view's size, measured inside the safe area. */
+export function getLayout({ width, height }) {
+  const isTablet = Math.min(width, height) >= TABLET_MIN_SIDE;
+  const isWide = isTablet || width > height;
+  const isShort = height < (isWide ? SHORT_LANDSCAPE_HEIGHT : SHORT_PORTRAIT_HEIGHT);
+  return {
+    width,
+    height,
+    isTablet,
+    isWide,
+    isShort,
+    gap: isTablet ? SPACING.md : SPACING.sm,
+    gutter: isTablet ? SPACING.lg : SPACING.md,
+  };
+}
