@@ -1,0 +1,207 @@
+import { createStore } from 'zustand/vanilla';
+
+import { MAX_USER_PRESET_COUNT } from '../constants/presetLimits.js';
+import { createImportedPresets, planImport } from '../domain/importPlan.js';
+import {
+  EMPTY_LIBRARY,
+  getChangedRecords,
+  getNextTimestamp,
+  getRecords,
+  indexById,
+  mergeLibraries,
+} from '../domain/presetLibrary.js';
+import {
+  findPresetByName,
+  getNameError,
+  getUniqueName,
+  normalizeName,
+} from '../domain/presetName.js';
+import { createUserPreset, PATCH_SCHEMA } from '../domain/presetSchema.js';
+import { createPresetRepository } from './presetRepository.js';
+
+/**
+ * The user's presets, sorted by name. A change applies to the state at once and resolves when it is
+ * written: to `{ preset, isStored }` or, if it was refused and nothing changed, to `{ refusal }`,
+ * which is 'invalidName', 'nameInUse', 'notFound' or 'libraryFull'.
+ */
+export function createLibraryStore(services, { notice }) {
+  const { createId, getCurrentTime } = services;
+  const repository = services.presetRepository ?? createPresetRepository(services.storage, notice);
+  let storedLibrary = EMPTY_LIBRARY;
+  let lastOperation = Promise.resolve();
+  let unsubscribe;
+
+  function enqueue(operation) {
+    lastOperation = lastOperation.then(operation);
+    return lastOperation;
+  }
+
+  return createStore((set, get) => {
+    const getLibrary = () => ({ presets: get().userPresets, tombstones: get().tombstones });
+    const findPreset = (id) => get().userPresets.find((preset) => preset.id === id);
+    const isFull = () => get().userPresets.length >= MAX_USER_PRESET_COUNT;
+
+    function mergeIntoState(changes) {
+      const library = mergeLibraries(getLibrary(), changes);
+      if (getRecords(getChangedRecords(getLibrary(), library)).length > 0) {
+        set({ userPresets: library.presets, tombstones: library.tombstones });
+      }
+    }
+
+    async function load() {
+      const { library, isComplete, invalidCount } = await repository.load();
+      storedLibrary = library;
+      mergeIntoState(library);
+      set({ isReadable: isComplete, invalidPresetCount: invalidCount });
+    }
+
+    async function storeChanges() {
+      const library = getLibrary();
+      const changes = getChangedRecords(storedLibrary, library);
+      const isStored =
+        getRecords(changes).length === 0 || (await repository.store(library, changes));
+      if (isStored) {
+        storedLibrary = library;
+      }
+      set({ hasUnstoredChanges: !isStored });
+      return isStored;
+    }
+
+    /** Repeats a failed read, then writes whatever is not stored yet. */
+    function persistLibrary() {
+      return enqueue(async () => {
+        if (!get().isReadable) {
+          await load();
+        }
+        return storeChanges();
+      });
+    }
+
+    async function commitChanges(changes) {
+      mergeIntoState({ ...EMPTY_LIBRARY, ...changes });
+      set({ localChangeCount: get().localChangeCount + 1 });
+      return persistLibrary();
+    }
+
+    async function commitPreset(fields) {
+      const knownRecord = getRecords(getLibrary()).find(({ id }) => id === fields.id);
+      const updatedAt = getNextTimestamp(getCurrentTime(), knownRecord);
+      const preset = createUserPreset({ createdAt: updatedAt, ...fields, updatedAt });
+      const isStored = await commitChanges({ presets: [preset] });
+      // Merging a library that was unreadable until now may have renamed the preset.
+      return { preset: findPreset(preset.id) ?? preset, isStored };
+    }
+
+    async function addPreset(fields) {
+      if (isFull()) {
+        return { refusal: 'libraryFull' };
+      }
+      return commitPreset({ ...fields, name: getUniqueName(fields.name, get().userPresets) });
+    }
+
+    return {
+      userPresets: [],
+      tombstones: [],
+      /** False until everything stored has been read. Sync must wait for it. */
+      isReadable: false,
+      hasUnstoredChanges: false,
+      /** Stored presets that this version cannot open. They stay in storage. */
+      invalidPresetCount: 0,
+      /** Counts the user's changes, and not those from sync. */
+      localChangeCount: 0,
+
+      async initialize() {
+        unsubscribe = repository.subscribe?.(() => enqueue(load));
+        await enqueue(load);
+      },
+      dispose: () => unsubscribe?.(),
+      flush: persistLibrary,
+      handleForeground: persistLibrary,
+      retryStorage: persistLibrary,
+
+      /** Overwrites the user preset that has this name, if there is one. */
+      async savePreset(text, patch) {
+        const name = normalizeName(text);
+        if (getNameError(name)) {
+          return { refusal: 'invalidName' };
+        }
+        const fields = { name, patch: PATCH_SCHEMA.parse(patch) };
+        const existingPreset = findPresetByName(get().userPresets, name);
+        return existingPreset
+          ? commitPreset({ ...existingPreset, ...fields })
+          : addPreset({ id: createId(), ...fields });
+      },
+
+      async renamePreset(id, text) {
+        const name = normalizeName(text);
+        const preset = findPreset(id);
+        if (!preset) {
+          return { refusal: 'notFound' };
+        }
+        if (getNameError(name)) {
+          return { refusal: 'invalidName' };
+        }
+        if ((findPresetByName(get().userPresets, name) ?? preset) !== preset) {
+          return { refusal: 'nameInUse' };
+        }
+        return commitPreset({ ...preset, name });
+      },
+
+      async duplicatePreset(id) {
+        const preset = findPreset(id);
+        return preset
+          ? addPreset({ id: createId(), name: preset.name, patch: preset.patch })
+          : { refusal: 'notFound' };
+      },
+
+      async deletePreset(id) {
+        const preset = findPreset(id);
+        if (!preset) {
+          return { refusal: 'notFound' };
+        }
+        const tombstone = { id, deletedAt: getNextTimestamp(getCurrentTime(), preset) };
+        return { preset, isStored: await commitChanges({ tombstones: [tombstone] }) };
+      },
+
+      /** Undoes the deletion of `preset`, unless sync or an import has already brought it back. */
+      async restorePreset(preset) {
+        const currentPreset = findPreset(preset.id);
+        return currentPreset
+          ? { preset: currentPreset, isStored: await persistLibrary() }
+          : addPreset(preset);
+      },
+
+      /** Imports all of `incomingPresets` or none; resolves with `presets` in place of `preset`. */
+      async importPresets(incomingPresets, replacingIndexes = new Set()) {
+        const plan = planImport(incomingPresets, get().userPresets, replacingIndexes);
+        if (plan.excessCount > 0) {
+          return { refusal: 'libraryFull' };
+        }
+        const presets = createImportedPresets(plan.entries, getLibrary(), {
+          createId,
+          currentTimeMs: getCurrentTime(),
+        });
+        return { presets, isStored: await commitChanges({ presets }) };
+      },
+
+      /**
+       * Merges records from sync. A newer local record stays, so a save during a run is not lost.
+       * New presets for which there is no room are skipped; edits and deletions never are.
+       */
+      async applySyncChanges({ presets = [], tombstones = [] }) {
+        const localPresets = indexById(get().userPresets);
+        const newPresets = presets.filter(({ id }) => !localPresets.has(id));
+        const editedPresets = presets.filter(({ id }) => localPresets.has(id));
+        const keptCount = mergeLibraries(getLibrary(), { presets: editedPresets, tombstones })
+          .presets.length;
+        const freeCount = Math.max(0, MAX_USER_PRESET_COUNT - keptCount);
+        mergeIntoState({
+          presets: [...editedPresets, ...newPresets.slice(0, freeCount)],
+          tombstones,
+        });
+        const skippedIds = newPresets.slice(freeCount).map(({ id }) => id);
+        return { isStored: await persistLibrary(), skippedIds };
+      },
+    };
+  });
+}

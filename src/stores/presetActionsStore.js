@@ -1,0 +1,150 @@
+import { format } from 'date-fns/format';
+import { createStore } from 'zustand/vanilla';
+
+import { MAX_USER_PRESET_COUNT } from '../constants/presetLimits.js';
+import { formatCount } from '../domain/formatCount.js';
+import { getPresetFileName, serializePresetFile } from '../domain/presetFile.js';
+import { getProgramPresets } from '../domain/presetLibrary.js';
+import { createPresetImportSlice } from './presetImportSlice.js';
+
+const REFUSAL_MESSAGES = {
+  invalidName: 'That name can’t be used. Choose another.',
+  nameInUse: 'You already have a sound with that name.',
+  notFound: 'That sound is no longer in your library.',
+  libraryFull: `Siang holds ${formatCount(MAX_USER_PRESET_COUNT, 'saved sound')}. Delete one to make room.`,
+};
+
+/**
+ * What the user does with presets, and the sheets that go with it. `dialog` is null,
+ * `{ type: 'save' | 'saveFailed' }` or `{ type: 'menu' | 'rename', preset }`.
+ */
+export function createPresetActionsStore(services, stores) {
+  const { files, getCurrentTime } = services;
+  const { notice, entitlement, library, patch, keyboard } = stores;
+  const showNotice = (content) => notice.getState().showNotice(content);
+  let unsubscribe;
+
+  /** Reports the result of a library action. A failed write has already shown its own notice. */
+  function reportResult({ preset, isStored, refusal }, createNotice) {
+    if (refusal) {
+      showNotice({ message: REFUSAL_MESSAGES[refusal], tone: 'error' });
+    } else if (isStored) {
+      showNotice({ tone: 'info', ...createNotice(preset) });
+    }
+  }
+
+  async function exportPresets(name, presets) {
+    const fileName = getPresetFileName(name);
+    try {
+      await files.shareFile(fileName, serializePresetFile(presets));
+    } catch {
+      showNotice({ message: `Siang couldn’t share “${fileName}”. Try again.`, tone: 'error' });
+    }
+  }
+
+  async function restorePreset(preset) {
+    const result = await library.getState().restorePreset(preset);
+    reportResult(result, ({ name }) => ({ message: `Restored “${name}”` }));
+  }
+
+  async function duplicatePreset(preset) {
+    const result = await library.getState().duplicatePreset(preset.id);
+    reportResult(result, ({ name }) => ({ message: `Added “${name}”` }));
+  }
+
+  return createStore((set, get) => ({
+    ...createPresetImportSlice(services, stores, set, get),
+    dialog: null,
+
+    initialize() {
+      unsubscribe = files.subscribeToIncomingFiles(get().importIncomingFiles);
+      // Not awaited: the first frame does not wait for a file.
+      get().importIncomingFiles();
+    },
+    dispose: () => unsubscribe?.(),
+
+    openSaveDialog: () =>
+      entitlement.getState().requireUnlock(() => set({ dialog: { type: 'save' } })),
+    openPresetMenu: (preset) => set({ dialog: { type: 'menu', preset } }),
+    openRenameDialog: (preset) => set({ dialog: { type: 'rename', preset } }),
+    closeDialog: () => set({ dialog: null }),
+
+    /** Saves the current patch as `name`, over the user preset with that name if there is one. */
+    async saveCurrentPatch(name) {
+      const { loadCount, setParameter } = patch.getState();
+      setParameter('keyboardLowNote', keyboard.getState().lowNote);
+      set({ dialog: null });
+      const result = await library.getState().savePreset(name, patch.getState().patch);
+      const isStillLoaded = patch.getState().loadCount === loadCount;
+      if (result.preset && isStillLoaded) {
+        patch.getState().markSaved(result.preset);
+      }
+      if (result.isStored === false) {
+        notice.getState().dismissNotice();
+        set({ dialog: { type: 'saveFailed', preset: result.preset } });
+      }
+      reportResult(result, (preset) => ({ message: `Saved “${preset.name}”` }));
+    },
+
+    async retrySave(preset) {
+      const isStored = await library.getState().retryStorage();
+      if (isStored) {
+        set({ dialog: null });
+        showNotice({ message: `Saved “${preset.name}”`, tone: 'info' });
+      }
+    },
+
+    async renamePreset(preset, name) {
+      set({ dialog: null });
+      const result = await library.getState().renamePreset(preset.id, name);
+      reportResult(result, (renamedPreset) => ({ message: `Renamed to “${renamedPreset.name}”` }));
+    },
+
+    duplicatePreset(preset) {
+      set({ dialog: null });
+      return entitlement.getState().requireUnlock(() => duplicatePreset(preset));
+    },
+
+    async deletePreset({ id }) {
+      set({ dialog: null });
+      const result = await library.getState().deletePreset(id);
+      // Undo is offered after a failed write too, because a later write stores the deletion.
+      reportResult({ ...result, isStored: true }, (preset) => ({
+        message: `Deleted “${preset.name}”`,
+        actionLabel: 'Undo',
+        onAction: () => restorePreset(preset),
+      }));
+    },
+
+    exportPreset(preset) {
+      set({ dialog: null });
+      return exportPresets(preset.name, [preset]);
+    },
+
+    async exportPresetPack() {
+      const { userPresets } = library.getState();
+      if (userPresets.length === 0) {
+        showNotice({ message: 'Nothing to export yet. Save a sound first.', tone: 'info' });
+        return;
+      }
+      await exportPresets(`Siang sounds ${format(getCurrentTime(), 'yyyy-MM-dd')}`, userPresets);
+    },
+
+    /** Loads the preset `step` positions from the loaded one, wrapping at both ends. */
+    loadAdjacentPreset(step) {
+      const presets = getProgramPresets(library.getState().userPresets);
+      const loadedId = patch.getState().preset.id;
+      const loadedIndex = presets.findIndex(({ id }) => id === loadedId);
+      const index = (Math.max(0, loadedIndex) + step) % presets.length;
+      patch.getState().loadPreset(presets.at(index));
+    },
+
+    /** `programNumber` counts from 0; a number past the last preset is ignored. */
+    loadProgram(programNumber) {
+      const preset = getProgramPresets(library.getState().userPresets)[programNumber];
+      if (preset) {
+        patch.getState().loadPreset(preset);
+      }
+    },
+  }));
+}
