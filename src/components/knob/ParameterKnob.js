@@ -1,0 +1,82 @@
+import { useMemo, useState } from 'react';
+import { getAdjacentValue, getKnobParameter, isBipolar } from '../../domain/knob.js';
+import { formatParameterValue } from '../../domain/parameterText.js';
+import { toNormalizedValue } from '../../domain/parameterValue.js';
+import { useAppStore } from '../../hooks/useAppStore.js';
+import { useHaptics } from '../../hooks/useHaptics.js';
+import {
+  useAudiblePatch,
+  useParameterControl,
+  useParameterValue,
+} from '../../hooks/useParameter.js';
+import { createKnobGesture } from './createKnobGesture.js';
+import Knob from './Knob.js';
+import ValueEntrySheet from './ValueEntrySheet.js';
+
+const EDIT_PATHS = ['edit1', 'edit2'];
+
+function getMidiStatus({ mappings, softTakeoverPaths }, path) {
+  if (!mappings.some((mapping) => mapping.paramPath === path)) {
+    return null;
+  }
+  return softTakeoverPaths.includes(path) ? 'softTakeover' : 'mapped';
+}
+
+/** The knob of one row of the parameter table. `tone` is a colour token; `size` is the diameter. */
+export default function ParameterKnob({ path, tone = 'accent', size = 52 }) {
+  const modelName = useAudiblePatch((patch) => (EDIT_PATHS.includes(path) ? patch.model : null));
+  const parameter = useMemo(() => getKnobParameter(path, modelName), [path, modelName]);
+  const value = useParameterValue(path);
+  const control = useParameterControl(path);
+  const midiStatus = useAppStore('midi', (state) => getMidiStatus(state, path));
+  const startLearn = useAppStore('midi', (state) => state.startLearn);
+  const playTick = useHaptics();
+  const [dragMode, setDragMode] = useState(null);
+  const [isEnteringValue, setIsEnteringValue] = useState(false);
+
+  const gesture = useMemo(
+    () =>
+      createKnobGesture({
+        parameter,
+        control,
+        playTick,
+        setDragMode,
+        onLongPress: () => startLearn(parameter.path),
+      }),
+    [parameter, control, playTick, startLearn]
+  );
+
+  const accessibilityActions = {
+    increment: () => control.setValue(getAdjacentValue(parameter, control.getValue(), 1)),
+    decrement: () => control.setValue(getAdjacentValue(parameter, control.getValue(), -1)),
+    reset: control.resetValue,
+    longpress: () => startLearn(path),
+  };
+
+  return (
+    <>
+      <Knob
+        label={parameter.label}
+        name={parameter.name}
+        valueText={formatParameterValue(parameter, value, dragMode === 'fine')}
+        position={toNormalizedValue(parameter, value)}
+        originPosition={isBipolar(parameter) ? 0.5 : 0}
+        tone={tone}
+        size={size}
+        dragMode={dragMode}
+        midiStatus={midiStatus}
+        gesture={gesture}
+        onAccessibilityAction={(actionName) => accessibilityActions[actionName]()}
+        onPressValue={() => setIsEnteringValue(true)}
+      />
+      {isEnteringValue && (
+        <ValueEntrySheet
+          parameter={parameter}
+          value={value}
+          onSubmit={control.setValue}
+          onClose={() => setIsEnteringValue(false)}
+        />
+      )}
+    </>
+  );
+}

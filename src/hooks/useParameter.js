@@ -1,0 +1,52 @@
+import { useMemo } from 'react';
+import { isPatchPath } from '../domain/knob.js';
+import { getParameter } from '../domain/parameterValue.js';
+import { getNestedValue, getPatchValue } from '../domain/patch.js';
+import { selectAudiblePatch } from '../stores/patchStore.js';
+import { useAppStore } from './useAppStore.js';
+import { useStores } from './useStores.js';
+
+function createPatchControl(store, path) {
+  return {
+    getValue: () => getPatchValue(store.getState().patch, path),
+    setValue: (value) => store.getState().setParameter(path, value),
+    resetValue: () => store.getState().resetParameter(path),
+    beginGesture: () => store.getState().beginGesture(path),
+    endGesture: () => store.getState().endGesture(path),
+  };
+}
+
+/** Performance rows have no undo history, so their gestures need no boundaries. */
+function createPerformanceControl(store, path) {
+  const setValue = (value) => store.getState().setParameter(path, value);
+  return {
+    getValue: () => getNestedValue(store.getState(), path),
+    setValue,
+    resetValue: () => setValue(getParameter(path).defaultValue),
+  };
+}
+
+/** Returns `selector(patch)` for the patch that sounds, which is the saved one during Compare. */
+export function useAudiblePatch(selector) {
+  return useAppStore('patch', (state) => selector(selectAudiblePatch(state)));
+}
+
+/** Returns the value of any row of the parameter table, and re-renders only when it changes. */
+export function useParameterValue(path) {
+  const isInPatch = isPatchPath(path);
+  return useAppStore(isInPatch ? 'patch' : 'performance', (state) =>
+    isInPatch ? getPatchValue(selectAudiblePatch(state), path) : getNestedValue(state, path)
+  );
+}
+
+/** Returns stable functions that read and change the row at `path` without a render. */
+export function useParameterControl(path) {
+  const { patch, performance } = useStores();
+  return useMemo(
+    () =>
+      isPatchPath(path)
+        ? createPatchControl(patch, path)
+        : createPerformanceControl(performance, path),
+    [patch, performance, path]
+  );
+}
