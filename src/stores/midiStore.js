@@ -1,0 +1,158 @@
+import { createStore } from 'zustand/vanilla';
+
+import { PATCH_PARAMETERS } from '../constants/parameters.js';
+import {
+  addMapping,
+  findMappingByController,
+  MAPPING_LIST_SCHEMA,
+} from '../domain/midiMappings.js';
+import { fromNormalizedValue, getParameter } from '../domain/parameterValue.js';
+import { createEnginePoller } from './enginePoller.js';
+import { createStoredValue } from './storedValue.js';
+
+export const ACTIVITY_DURATION_MS = 120;
+const MAX_CC_VALUE = 127;
+
+/**
+ * MIDI devices, mappings and MIDI Learn. MIDI bytes go straight into the engine, which applies the
+ * mappings; this store polls it once a frame for what to display.
+ *
+ * `learn` is null, `{ path, status: 'waiting' }`, or `{ path, status: 'bound', mapping,
+ * previousParamPath }`, where `previousParamPath` names the knob that the CC was moved from.
+ */
+export function createMidiStore({ engine, midiDevices, storage, createId, host }, stores) {
+  const storedMappings = createStoredValue({
+    storage,
+    notice: stores.notice,
+    key: 'midiMappings',
+    schema: MAPPING_LIST_SCHEMA,
+    label: 'your MIDI mappings',
+  });
+  const poller = createEnginePoller(engine);
+  let unsubscribeFunctions = [];
+  let activityTimer;
+
+  return createStore((set, get) => {
+    function updatePolling() {
+      const { isLatchEnabled, arpeggiator } = stores.performance.getState();
+      const hasMidiInput = Boolean(host) || get().devices.length > 0;
+      poller.setEnabled(hasMidiInput || isLatchEnabled || arpeggiator.isEnabled);
+    }
+
+    function applyMappings(mappings) {
+      set({ mappings });
+      engine.setMidiMappings(mappings);
+    }
+
+    function saveMappings(mappings) {
+      applyMappings(mappings);
+      return storedMappings.write(mappings);
+    }
+
+    /** Mappings learned while the stored ones were unreadable are added on top of them. */
+    async function loadMappings() {
+      if (storedMappings.isReadable()) {
+        return;
+      }
+      const loadedMappings = (await storedMappings.read()) ?? [];
+      const unstoredMappings = get().mappings;
+      applyMappings(unstoredMappings.reduce(addMapping, loadedMappings));
+      if (storedMappings.isReadable() && unstoredMappings.length > 0) {
+        await storedMappings.write(get().mappings);
+      }
+    }
+
+    function moveKnob(path, ccValue) {
+      const parameter = getParameter(path);
+      const store = parameter.index < PATCH_PARAMETERS.length ? stores.patch : stores.performance;
+      store.getState().setParameter(path, fromNormalizedValue(parameter, ccValue / MAX_CC_VALUE));
+    }
+
+    function bindController(path, { channel, cc, value }) {
+      const mapping = { id: createId(), paramPath: path, channel, cc };
+      const displacedPath = findMappingByController(get().mappings, mapping)?.paramPath ?? path;
+      const previousParamPath = displacedPath === path ? null : displacedPath;
+      set({ learn: { path, status: 'bound', mapping, previousParamPath } });
+      // While learning, the engine only reports the message, so it is applied here.
+      moveKnob(path, value);
+      saveMappings(addMapping(get().mappings, mapping));
+      engine.setMidiLearnActive(false);
+    }
+
+    function showActivity() {
+      clearTimeout(activityTimer);
+      activityTimer = setTimeout(() => set({ isReceiving: false }), ACTIVITY_DURATION_MS);
+      if (!get().isReceiving) {
+        set({ isReceiving: true });
+      }
+    }
+
+    function handleEngineChanges(changes) {
+      const { learn } = get();
+      if (changes.controlChange && learn?.status === 'waiting') {
+        bindController(learn.path, changes.controlChange);
+      }
+      if (changes.softTakeoverPaths) {
+        set({ softTakeoverPaths: changes.softTakeoverPaths });
+      }
+      // In a host, the audio unit resolves program changes, also with the editor closed.
+      if (changes.programNumber !== undefined && !host) {
+        stores.presetActions.getState().loadProgram(changes.programNumber);
+      }
+      if (changes.hasMidiActivity) {
+        showActivity();
+      }
+    }
+
+    function handleDeviceChange({ devices, disconnectedDeviceId }) {
+      const disconnectedDevice = get().devices.find(({ id }) => id === disconnectedDeviceId);
+      if (disconnectedDevice) {
+        stores.notice.getState().showNotice({ message: `${disconnectedDevice.name} disconnected` });
+      }
+      set({ devices });
+      updatePolling();
+    }
+
+    return {
+      devices: [],
+      mappings: [],
+      learn: null,
+      softTakeoverPaths: [],
+      isReceiving: false,
+
+      async initialize() {
+        await loadMappings();
+        unsubscribeFunctions = [
+          engine.subscribe(handleEngineChanges),
+          midiDevices.subscribe(handleDeviceChange),
+          stores.performance.subscribe(updatePolling),
+        ];
+        handleDeviceChange({ devices: midiDevices.getDevices() });
+      },
+
+      dispose() {
+        unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+        poller.dispose();
+        clearTimeout(activityTimer);
+      },
+
+      handleForeground: loadMappings,
+
+      startLearn(path) {
+        // Consumes any earlier CC, so that only the next one binds.
+        engine.pollChanges();
+        engine.setMidiLearnActive(true);
+        set({ learn: { path, status: 'waiting' } });
+      },
+
+      cancelLearn() {
+        engine.setMidiLearnActive(false);
+        set({ learn: null });
+      },
+
+      deleteMapping: (id) => saveMappings(get().mappings.filter((mapping) => mapping.id !== id)),
+
+      clearMappings: () => saveMappings([]),
+    };
+  });
+}
