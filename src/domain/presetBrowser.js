@@ -4,9 +4,10 @@ import { getProgramPresets } from './presetLibrary.js';
 
 export const ALL_CATEGORY = 'All';
 export const FAVORITES_CATEGORY = 'Favourites';
-export const USER_CATEGORY = 'User';
 
-const GROUP_ORDER = [USER_CATEGORY, 'Init', ...PRESET_GROUPS];
+export const EMPTY_USER_GROUP_TEXT = 'No saved sounds yet — tap Save';
+
+const GROUP_ORDER = ['User', 'Init', ...PRESET_GROUPS];
 const LATIN_DIACRITICS = /[\u0300-\u036f]/g;
 
 // Presets are immutable, so each one's search text is computed once.
@@ -51,22 +52,34 @@ export function getPresetsByCategory(userPresets, favoritePresetIds, query) {
   ]);
 }
 
+function splitIntoRows(presets, columnCount) {
+  return Array.from({ length: Math.ceil(presets.length / columnCount) }, (_, rowIndex) => {
+    const rowPresets = presets.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount);
+    return { type: 'presets', key: rowPresets[0].id, presets: rowPresets };
+  });
+}
+
 /**
- * Returns the list items of `category`, each with a `key` and a `type`: 'preset', or, in
- * ALL_CATEGORY, a 'heading' before each group and 'emptyUser' in place of an empty User group.
+ * Returns the list rows of `category`, each with a `key` and a `type`: 'presets' for up to
+ * `columnCount` presets and, in ALL_CATEGORY, a 'heading' before each group and 'emptyUser' in place
+ * of an empty User group.
  */
-export function getListItems(presetsByCategory, category, isSearching) {
-  const toItems = (presets) =>
-    presets.map((preset) => ({ type: 'preset', key: preset.id, preset }));
+export function getListRows(presetsByCategory, { category, isSearching, columnCount }) {
   if (category !== ALL_CATEGORY) {
-    return toItems(presetsByCategory.get(category));
+    return splitIntoRows(presetsByCategory.get(category), columnCount);
   }
   return GROUP_ORDER.flatMap((group) => {
     const presets = presetsByCategory.get(group);
     const heading = { type: 'heading', key: group, group, presetCount: presets.length };
     if (presets.length > 0) {
-      return [heading, ...toItems(presets)];
+      return [heading, ...splitIntoRows(presets, columnCount)];
     }
     return isSearching ? [] : [heading, { type: 'emptyUser', key: 'emptyUser' }];
   });
+}
+
+/** Returns the model, followed by a factory preset's description or a user preset's effects. */
+export function getPresetSubtitle({ description, patch }) {
+  const effectTypes = patch.fx.map(({ type }) => type).filter((type) => type !== 'None');
+  return [patch.model, description ?? effectTypes.join(', ')].filter(Boolean).join(' · ');
 }

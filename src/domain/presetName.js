@@ -49,6 +49,12 @@ export function findPresetByName(presets, name) {
   return presets.find((preset) => getNameKey(preset.name) === nameKey);
 }
 
+/** Returns whether a preset other than the one with `ownId` has `name`. */
+export function isNameInUse(presets, name, ownId) {
+  const preset = findPresetByName(presets, name);
+  return preset !== undefined && preset.id !== ownId;
+}
+
 function appendSuffix(name, suffixNumber) {
   const suffix = ` ${suffixNumber}`;
   const codePoints = [...name].slice(0, MAX_NAME_LENGTH - suffix.length);

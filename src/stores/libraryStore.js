@@ -14,6 +14,7 @@ import {
   findPresetByName,
   getNameError,
   getUniqueName,
+  isNameInUse,
   normalizeName,
 } from '../domain/presetName.js';
 import { createUserPreset, PATCH_SCHEMA } from '../domain/presetSchema.js';
@@ -141,7 +142,7 @@ export function createLibraryStore(services, { notice }) {
         if (getNameError(name)) {
           return { refusal: 'invalidName' };
         }
-        if ((findPresetByName(get().userPresets, name) ?? preset) !== preset) {
+        if (isNameInUse(get().userPresets, name, id)) {
           return { refusal: 'nameInUse' };
         }
         return commitPreset({ ...preset, name });

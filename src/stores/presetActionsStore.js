@@ -1,22 +1,14 @@
 import { format } from 'date-fns/format';
 import { createStore } from 'zustand/vanilla';
 
-import { MAX_USER_PRESET_COUNT } from '../constants/presetLimits.js';
-import { formatCount } from '../domain/formatCount.js';
+import { REFUSAL_MESSAGES } from '../domain/libraryMessages.js';
 import { getPresetFileName, serializePresetFile } from '../domain/presetFile.js';
 import { getProgramPresets } from '../domain/presetLibrary.js';
 import { createPresetImportSlice } from './presetImportSlice.js';
 
-const REFUSAL_MESSAGES = {
-  invalidName: 'That name can’t be used. Choose another.',
-  nameInUse: 'You already have a sound with that name.',
-  notFound: 'That sound is no longer in your library.',
-  libraryFull: `Siang holds ${formatCount(MAX_USER_PRESET_COUNT, 'saved sound')}. Delete one to make room.`,
-};
-
 /**
  * What the user does with presets, and the sheets that go with it. `dialog` is null,
- * `{ type: 'save' | 'saveFailed' }` or `{ type: 'menu' | 'rename', preset }`.
+ * `{ type: 'save' }` or `{ type: 'menu' | 'rename' | 'saveFailed', preset }`.
  */
 export function createPresetActionsStore(services, stores) {
   const { files, getCurrentTime } = services;

@@ -4,7 +4,8 @@ import { PresetFileError, readPresetFile } from '../domain/presetFile.js';
  * The import flow of the presetActions store. Files are handled one at a time, in order of arrival.
  * `currentImport` is null or has a `fileName` and a `status`:
  * - 'reading';
- * - 'summary', with `presets` and the `replacingIndexes` that the user has chosen;
+ * - 'summary', with `presets`, the `replacingIndexes` that the user has chosen and, while the
+ *   import is being written, the library's `presetsBeforeCommit`;
  * - 'failed', with the `reason` and `message` of a PresetFileError;
  * - 'done', with the imported `presets` and `isStored`.
  */
@@ -67,15 +68,15 @@ export function createPresetImportSlice({ files }, { notice, entitlement, librar
 
   async function commitImport() {
     const summary = get().currentImport;
-    if (summary?.status !== 'summary' || summary.isCommitting) {
+    if (summary?.status !== 'summary' || summary.presetsBeforeCommit) {
       return;
     }
-    const committingImport = { ...summary, isCommitting: true };
-    set({ currentImport: committingImport });
+    set({ currentImport: { ...summary, presetsBeforeCommit: library.getState().userPresets } });
     const { presets, isStored, refusal } = await library
       .getState()
       .importPresets(summary.presets, summary.replacingIndexes);
-    if (get().currentImport === committingImport) {
+    const isStillShown = get().currentImport?.presets === summary.presets;
+    if (isStillShown) {
       const { fileName } = summary;
       set({ currentImport: refusal ? summary : { status: 'done', fileName, presets, isStored } });
     }

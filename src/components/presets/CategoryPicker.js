@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { SPACING } from '../../constants/theme.js';
+import { useLayout } from '../../hooks/useLayout.js';
+import Card from '../ui/Card.js';
+import CategoryButton from './CategoryButton.js';
+
+/** A row of chips above the list in portrait, and a sidebar beside it on wide layouts. */
+export default function CategoryPicker({ presetsByCategory, selectedCategory, onSelect }) {
+  const { isWide } = useLayout();
+  const scrollView = (
+    <ScrollView
+      accessibilityRole="radiogroup"
+      accessibilityLabel="Group"
+      horizontal={!isWide}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={!isWide && styles.chips}
+      contentContainerStyle={isWide ? styles.sidebarContent : styles.chipsContent}
+    >
+      {[...presetsByCategory].map(([category, presets]) => (
+        <CategoryButton
+          key={category}
+          category={category}
+          presetCount={presets.length}
+          isSelected={category === selectedCategory}
+          isChip={!isWide}
+          onSelect={onSelect}
+        />
+      ))}
+    </ScrollView>
+  );
+  return isWide ? <Card style={styles.sidebar}>{scrollView}</Card> : scrollView;
+}
+
+const styles = StyleSheet.create({
+  sidebar: { flex: 1, overflow: 'hidden' },
+  sidebarContent: { padding: SPACING.xs },
+  // The padding keeps each chip's extended touch target inside the scroll view.
+  chips: { flexGrow: 0, marginVertical: -SPACING.xs },
+  chipsContent: { paddingVertical: SPACING.xs, gap: SPACING.sm },
+});

@@ -1,0 +1,105 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Star from 'lucide-react-native/icons/star';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FONTS, MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme.js';
+import { getPresetSubtitle } from '../../domain/presetBrowser.js';
+import { useAppStore } from '../../hooks/useAppStore.js';
+import { useHaptics } from '../../hooks/useHaptics.js';
+import { useStores } from '../../hooks/useStores.js';
+import { useTheme } from '../../hooks/useTheme.js';
+import AppText from '../ui/AppText.js';
+import Touchable from '../ui/Touchable.js';
+
+const ICON_SIZE = 18;
+
+function PresetCell({ preset, width }) {
+  const { colors } = useTheme();
+  const stores = useStores();
+  const playTick = useHaptics();
+  const { id, name, thaiName, isFactory } = preset;
+  const isLoaded = useAppStore('patch', (state) => state.preset.id === id);
+  const isModified = useAppStore('patch', (state) => state.preset.id === id && state.isModified);
+  const isFavorite = useAppStore('settings', (state) => state.favoritePresetIds.includes(id));
+  const subtitle = getPresetSubtitle(preset);
+
+  function loadPreset() {
+    playTick();
+    stores.patch.getState().loadPreset(preset);
+  }
+
+  function toggleFavorite() {
+    playTick();
+    stores.settings.getState().toggleFavorite(id);
+  }
+
+  return (
+    <View style={[styles.cell, { width }, isLoaded && { backgroundColor: colors.selected }]}>
+      <View style={styles.main}>
+        <Touchable
+          label={name}
+          accessibilityHint={isModified ? `Edited. ${subtitle}` : subtitle}
+          isSelected={isLoaded}
+          hitSlop={0}
+          onPress={loadPreset}
+          style={styles.loadButton}
+        >
+          <View style={styles.titleRow}>
+            <AppText
+              variant="bodyStrong"
+              tone={isLoaded ? 'accent' : 'text'}
+              numberOfLines={1}
+              style={styles.title}
+            >
+              {name}
+              {thaiName && (
+                <AppText tone="muted" style={styles.thaiName}>{`  ${thaiName}`}</AppText>
+              )}
+            </AppText>
+            {isModified && <View style={[styles.dot, { backgroundColor: colors.accent }]} />}
+          </View>
+          <AppText variant="caption" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        </Touchable>
+      </View>
+      {!isFactory && (
+        <Touchable
+          label={`Options for ${name}`}
+          hitSlop={0}
+          onPress={() => stores.presetActions.getState().openPresetMenu(preset)}
+          style={styles.iconButton}
+        >
+          <Ellipsis size={ICON_SIZE} color={colors.muted} />
+        </Touchable>
+      )}
+      <Touchable
+        role="checkbox"
+        label={`Favourite ${name}`}
+        isSelected={isFavorite}
+        hitSlop={0}
+        onPress={toggleFavorite}
+        style={styles.iconButton}
+      >
+        <Star
+          size={ICON_SIZE}
+          color={isFavorite ? colors.accent : colors.muted}
+          fill={isFavorite ? colors.accent : 'none'}
+        />
+      </Touchable>
+    </View>
+  );
+}
+
+export default memo(PresetCell);
+
+const styles = StyleSheet.create({
+  cell: { borderRadius: RADII.control, flexDirection: 'row' },
+  main: { flex: 1 },
+  loadButton: { flex: 1, paddingLeft: SPACING.md, justifyContent: 'center' },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  title: { flexShrink: 1 },
+  thaiName: { top: 0, fontFamily: FONTS.regular, fontSize: 14 },
+  dot: { width: 7, height: 7, borderRadius: 3.5 },
+  iconButton: { width: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+});

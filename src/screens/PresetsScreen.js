@@ -1,0 +1,88 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import CategoryPicker from '../components/presets/CategoryPicker.js';
+import LibraryBanner from '../components/presets/LibraryBanner.js';
+import PresetList from '../components/presets/PresetList.js';
+import PresetListEmptyState from '../components/presets/PresetListEmptyState.js';
+import PresetSearchField from '../components/presets/PresetSearchField.js';
+import PresetToolbar from '../components/presets/PresetToolbar.js';
+import ScreenHeader from '../components/ScreenHeader.js';
+import Card from '../components/ui/Card.js';
+import { ALL_CATEGORY, getPresetsByCategory } from '../domain/presetBrowser.js';
+import { useAppStore } from '../hooks/useAppStore.js';
+import { useLayout } from '../hooks/useLayout.js';
+
+const SIDEBAR_WIDTH = 208;
+const TABLET_SIDEBAR_WIDTH = 240;
+const MIN_COLUMN_WIDTH = 300;
+const MAX_COLUMN_COUNT = 3;
+
+export default function PresetsScreen() {
+  const { width, isWide, isTablet, gap } = useLayout();
+  const isFocused = useIsFocused();
+  const userPresets = useAppStore('library', (state) => state.userPresets);
+  const favoritePresetIds = useAppStore('settings', (state) => state.favoritePresetIds);
+  const [category, setCategory] = useState(ALL_CATEGORY);
+  const [searchText, setSearchText] = useState('');
+  // Typing stays responsive while the list catches up.
+  const query = useDeferredValue(searchText.trim());
+  const presetsByCategory = useMemo(
+    () => getPresetsByCategory(userPresets, favoritePresetIds, query),
+    [userPresets, favoritePresetIds, query]
+  );
+
+  function changeSearchText(text) {
+    // A new search covers every sound; choosing a category afterwards narrows it.
+    if (searchText === '') {
+      setCategory(ALL_CATEGORY);
+    }
+    setSearchText(text);
+  }
+
+  const sidebarWidth = isTablet ? TABLET_SIDEBAR_WIDTH : SIDEBAR_WIDTH;
+  const fittingColumnCount = isWide ? Math.floor((width - sidebarWidth) / MIN_COLUMN_WIDTH) : 1;
+
+  return (
+    <View style={[styles.fill, { gap }]}>
+      <ScreenHeader title="Presets" actions={<PresetToolbar />} />
+      <View style={[styles.fill, isWide && styles.row, { gap }]}>
+        <View style={[{ gap }, isWide && { width: sidebarWidth }]}>
+          <PresetSearchField text={searchText} onChangeText={changeSearchText} />
+          <CategoryPicker
+            presetsByCategory={presetsByCategory}
+            selectedCategory={category}
+            onSelect={setCategory}
+          />
+        </View>
+        <Card style={styles.listCard}>
+          <LibraryBanner />
+          {presetsByCategory.get(category).length === 0 ? (
+            <PresetListEmptyState
+              category={category}
+              query={query}
+              totalMatchCount={presetsByCategory.get(ALL_CATEGORY).length}
+              onShowAll={() => setCategory(ALL_CATEGORY)}
+              onClearSearch={() => setSearchText('')}
+            />
+          ) : (
+            <PresetList
+              key={category}
+              presetsByCategory={presetsByCategory}
+              category={category}
+              query={query}
+              columnCount={Math.min(MAX_COLUMN_COUNT, Math.max(1, fittingColumnCount))}
+              isVisible={isFocused}
+            />
+          )}
+        </Card>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  listCard: { flex: 1, overflow: 'hidden' },
+});
