@@ -7,11 +7,12 @@ export const CONTROL_HEIGHT = 36;
 
 export const MIN_TOUCH_SIZE = 44;
 
+/** PostScript names of the fonts that the native build embeds. */
 export const FONTS = {
-  regular: 'IBMPlexSansThai_400Regular',
-  medium: 'IBMPlexSansThai_500Medium',
-  semibold: 'IBMPlexSansThai_600SemiBold',
-  mono: 'IBMPlexMono_500Medium',
+  regular: 'IBMPlexSansThai-Regular',
+  medium: 'IBMPlexSansThai-Medium',
+  semibold: 'IBMPlexSansThai-SemiBold',
+  mono: 'IBMPlexMono-Medium',
 };
 
 export const THEMES = {
@@ -64,6 +65,11 @@ export const THEMES = {
 };
 
 export const THEME_NAMES = Object.keys(THEMES);
+
+/** Returns the theme `themeName`, or the one for the system's `colorScheme` when it is null. */
+export function getTheme(themeName, colorScheme) {
+  return THEMES[themeName ?? (colorScheme === 'dark' ? 'Night' : 'Paper')];
+}
 
 /** Returns the `#RRGGBB` value of `color` with `opacity` (0..1) as its alpha channel. */
 export function withOpacity(color, opacity) {

@@ -1,5 +1,7 @@
 import { SPACING } from '../constants/theme.js';
 
+export const BOTTOM_TABS_HEIGHT = 50;
+
 // Below the 768 points of a tablet's short side, which loses its bars to the safe area.
 const TABLET_MIN_SIDE = 600;
 const SHORT_PORTRAIT_HEIGHT = 700;

@@ -1,0 +1,61 @@
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme.js';
+import { useEntranceStyle } from '../../hooks/useEntranceStyle.js';
+import { useTheme } from '../../hooks/useTheme.js';
+import AppText from '../ui/AppText.js';
+import Button from '../ui/Button.js';
+import IconButton from '../ui/IconButton.js';
+
+const HEADER_CLEARANCE = 56;
+
+/** A message that floats below the header, clear of the tabs, keys and software keyboard. */
+export default function Banner({ icon: Icon, tone, message, actionLabel, onAction, onDismiss }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const entranceStyle = useEntranceStyle(-SPACING.sm);
+  return (
+    <View style={[styles.anchor, { top: insets.top + HEADER_CLEARANCE }]}>
+      <Animated.View
+        style={[
+          styles.banner,
+          { backgroundColor: colors.surface, borderColor: colors[tone] },
+          entranceStyle,
+        ]}
+      >
+        <Icon size={18} color={colors[tone]} />
+        <AppText accessibilityRole="alert" style={styles.message}>
+          {message}
+        </AppText>
+        {onAction && <Button label={actionLabel} variant="primary" onPress={onAction} />}
+        {onDismiss && <IconButton icon={X} iconSize={16} label="Dismiss" onPress={onDismiss} />}
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  banner: {
+    maxWidth: 480,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 6,
+    paddingLeft: SPACING.md,
+    paddingRight: 6,
+    borderWidth: 1,
+    borderRadius: RADII.card,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.28)',
+  },
+  message: { flexShrink: 1, fontSize: 14, lineHeight: 20 },
+});

@@ -1,0 +1,39 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useAppStore } from '../../hooks/useAppStore.js';
+import { useStores } from '../../hooks/useStores.js';
+import Banner from './Banner.js';
+
+export default function NoticeToast() {
+  const notice = useAppStore('notice', (state) => state.notice);
+  const { dismissNotice } = useStores().notice.getState();
+
+  useEffect(() => {
+    if (notice) {
+      AccessibilityInfo.announceForAccessibility(notice.message);
+    }
+  }, [notice]);
+
+  if (!notice) {
+    return null;
+  }
+
+  const isError = notice.tone === 'error';
+  const runAction = () => {
+    dismissNotice();
+    notice.onAction();
+  };
+  return (
+    <Banner
+      key={notice.message}
+      icon={isError ? CircleAlert : CircleCheck}
+      tone={isError ? 'danger' : 'signal'}
+      message={notice.message}
+      actionLabel={notice.actionLabel}
+      onAction={notice.onAction && runAction}
+      onDismiss={dismissNotice}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+import ScreenHeader from '../components/ScreenHeader.js';
+
+export default function PlayScreen() {
+  return <ScreenHeader title="Play" />;
+}

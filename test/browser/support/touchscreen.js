@@ -1,0 +1,35 @@
+/** Returns the point at the fractions `x` and `y` of the element's box. */
+export async function getPoint(locator, { x = 0.5, y = 0.5 } = {}) {
+  const box = await locator.boundingBox();
+  return { x: box.x + x * box.width, y: box.y + y * box.height };
+}
+
+/** Real touches with several fingers, which Playwright's own touchscreen lacks. */
+export async function createTouchscreen(page) {
+  const session = await page.context().newCDPSession(page);
+  const touchesById = new Map();
+  const dispatch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+
+  return {
+    /** Puts one finger on each point, in a single event, and returns their ids. */
+    async press(...points) {
+      const firstId = Math.max(0, ...touchesById.keys()) + 1;
+      const ids = points.map((_, index) => firstId + index);
+      ids.forEach((id, index) => touchesById.set(id, { id, ...points[index] }));
+      await dispatch('touchStart', [...touchesById.values()]);
+      return ids;
+    },
+
+    async move(id, point) {
+      touchesById.set(id, { id, ...point });
+      await dispatch('touchMove', [...touchesById.values()]);
+    },
+
+    async release(...ids) {
+      const touches = ids.map((id) => touchesById.get(id));
+      ids.forEach((id) => touchesById.delete(id));
+      await dispatch('touchEnd', touches);
+    },
+  };
+}
