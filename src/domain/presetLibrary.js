@@ -8,15 +8,15 @@ export const EMPTY_LIBRARY = { presets: [], tombstones: [] };
 
 const NAME_COLLATOR = new Intl.Collator('en', { numeric: true });
 
-function compareStrings(first, second) {
+export function compareStrings(first, second) {
   return Number(first > second) - Number(first < second);
 }
 
-function isTombstone(record) {
+export function isTombstone(record) {
   return 'deletedAt' in record;
 }
 
-function getChangeTimestamp(record) {
+export function getChangeTimestamp(record) {
   return record.deletedAt ?? record.updatedAt;
 }
 
