@@ -6,6 +6,7 @@ import TabBar from '../components/frame/TabBar.js';
 import { SPACING } from '../constants/theme.js';
 import { useLayout } from '../hooks/useLayout.js';
 import PlayScreen from './PlayScreen.js';
+import PresetsScreen from './PresetsScreen.js';
 
 const Tab = createBottomTabNavigator();
 
@@ -32,6 +33,7 @@ export default function RootTabs() {
         }}
       >
         <Tab.Screen name="Play" component={PlayScreen} />
+        <Tab.Screen name="Presets" component={PresetsScreen} />
       </Tab.Navigator>
       <AudioStatusBanner />
     </View>
