@@ -1,5 +1,5 @@
 /**
- * Layouts of the engine's snapshots; control/snapshot_layout.h is the C++ side. Events appear as
+ * Layouts of the engine's snapshots; control/engine_status.cpp and output/output_stage.cpp write them. Events appear as
  * counters, so a reader finds them by comparing two snapshots and reading consumes nothing.
  */
 import { PARAMETERS } from '../constants/parameters.js';
