@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AppFrame from './src/components/frame/AppFrame.js';
 import AppProviders from './src/components/frame/AppProviders.js';
 import ErrorBoundary from './src/components/frame/ErrorBoundary.js';
+import MidiLearnPrompt from './src/components/knob/MidiLearnPrompt.js';
 import PresetDialogs from './src/components/presets/PresetDialogs.js';
 import { ServicesContext } from './src/hooks/contexts.js';
 import RootTabs from './src/screens/RootTabs.js';
@@ -19,6 +20,7 @@ export default function App({ services }) {
               <AppFrame>
                 <RootTabs />
                 <PresetDialogs />
+                <MidiLearnPrompt />
               </AppFrame>
             </AppProviders>
           </ErrorBoundary>

@@ -17,14 +17,21 @@ export function isPatchPath(path) {
   return getParameter(path).index < PATCH_PARAMETERS.length;
 }
 
-/** Returns the row at `path`. An EDIT row takes the label and step names that `modelName` gives it. */
+/** The labels of these rows depend on the active model. */
+export const MODEL_DEPENDENT_PATHS = ['edit1', 'edit2', 'lfoTarget'];
+
+/** Returns the row at `path`, with the label and step names that the model `modelName` gives it. */
 export function getKnobParameter(path, modelName) {
   const parameter = getParameter(path);
-  const editKnob = MODELS_BY_NAME[modelName]?.[path];
-  if (!editKnob) {
+  if (!MODEL_DEPENDENT_PATHS.includes(path)) {
     return parameter;
   }
-  return { ...parameter, ...editKnob, name: `${parameter.name} · ${editKnob.label}` };
+  const model = MODELS_BY_NAME[modelName];
+  if (path === 'lfoTarget') {
+    const stepNames = parameter.options.map((name) => model[name.toLowerCase()]?.label ?? name);
+    return { ...parameter, stepNames };
+  }
+  return { ...parameter, ...model[path], name: `${parameter.name} · ${model[path].label}` };
 }
 
 /** Returns the number of values that a knob selects from, or null when it is continuous. */
@@ -32,8 +39,13 @@ export function getStepCount({ kind, min, max, steps, stepNames }) {
   return (stepNames ?? steps)?.length ?? (kind === 'number' ? null : max - min + 1);
 }
 
-export function isBipolar({ min, max }) {
+function isBipolar({ min, max }) {
   return min === -max;
+}
+
+/** Returns the position (0..1) at which a knob's arc starts. */
+export function getOriginPosition(parameter) {
+  return isBipolar(parameter) ? 0.5 : 0;
 }
 
 /** Returns the value at `position` (0..1) of the knob travel, on a step if the knob has steps. */

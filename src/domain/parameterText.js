@@ -1,7 +1,7 @@
 import { DIVISION_DENOMINATORS, DIVISIONS } from '../constants/divisions.js';
 import { getKnobValue, getStepCount, getStepValues } from './knob.js';
 import { getNoteName } from './noteNames.js';
-import { fromEngineValue } from './parameterValue.js';
+import { fromEngineValue, toNormalizedValue } from './parameterValue.js';
 
 const MINUS_SIGN = '−';
 const SIGNIFICANT_DIGIT_COUNT = 3;
@@ -69,7 +69,8 @@ function formatDivision(denominator) {
 /** Returns the text that a control shows for `value`. `isPrecise` adds one digit to a number. */
 export function formatParameterValue(parameter, value, isPrecise = false) {
   if (parameter.stepNames) {
-    return parameter.stepNames[Math.round(value * (parameter.stepNames.length - 1))];
+    const position = toNormalizedValue(parameter, value);
+    return parameter.stepNames[Math.round(position * (parameter.stepNames.length - 1))];
   }
   if (parameter.path === 'glide' && value === 0) {
     return 'Off';

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { isPatchPath } from '../domain/knob.js';
+import { useShallow } from 'zustand/react/shallow';
+import { getKnobParameter, isPatchPath } from '../domain/knob.js';
 import { getParameter } from '../domain/parameterValue.js';
 import { getNestedValue, getPatchValue } from '../domain/patch.js';
 import { selectAudiblePatch } from '../stores/patchStore.js';
@@ -8,6 +9,8 @@ import { useStores } from './useStores.js';
 
 function createPatchControl(store, path) {
   return {
+    path,
+    getParameter: () => getKnobParameter(path, store.getState().patch.model),
     getValue: () => getPatchValue(store.getState().patch, path),
     setValue: (value) => store.getState().setParameter(path, value),
     resetValue: () => store.getState().resetParameter(path),
@@ -20,6 +23,8 @@ function createPatchControl(store, path) {
 function createPerformanceControl(store, path) {
   const setValue = (value) => store.getState().setParameter(path, value);
   return {
+    path,
+    getParameter: () => getParameter(path),
     getValue: () => getNestedValue(store.getState(), path),
     setValue,
     resetValue: () => setValue(getParameter(path).defaultValue),
@@ -29,6 +34,13 @@ function createPerformanceControl(store, path) {
 /** Returns `selector(patch)` for the patch that sounds, which is the saved one during Compare. */
 export function useAudiblePatch(selector) {
   return useAppStore('patch', (state) => selector(selectAudiblePatch(state)));
+}
+
+/** Returns the top-level `fields` of the patch that sounds, and re-renders only when one changes. */
+export function useAudiblePatchFields(fields) {
+  return useAudiblePatch(
+    useShallow((patch) => Object.fromEntries(fields.map((field) => [field, patch[field]])))
+  );
 }
 
 /** Returns the value of any row of the parameter table, and re-renders only when it changes. */

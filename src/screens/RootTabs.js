@@ -5,6 +5,7 @@ import AudioStatusBanner from '../components/frame/AudioStatusBanner.js';
 import TabBar from '../components/frame/TabBar.js';
 import { SPACING } from '../constants/theme.js';
 import { useLayout } from '../hooks/useLayout.js';
+import EditScreen from './EditScreen.js';
 import PlayScreen from './PlayScreen.js';
 import PresetsScreen from './PresetsScreen.js';
 
@@ -33,6 +34,7 @@ export default function RootTabs() {
         }}
       >
         <Tab.Screen name="Play" component={PlayScreen} />
+        <Tab.Screen name="Edit" component={EditScreen} />
         <Tab.Screen name="Presets" component={PresetsScreen} />
       </Tab.Navigator>
       <AudioStatusBanner />

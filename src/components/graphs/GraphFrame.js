@@ -18,6 +18,7 @@ function getGridPath({ width, height }, columnLines, rowLines) {
 /**
  * A display with a grid. `children` is a function from the measured `{ width, height }` to SVG
  * elements. `columnLines` and `rowLines` are fractions of that size, from the top left.
+ * `renderOverlay` receives the same size and returns views that cover the display.
  */
 export default function GraphFrame({
   title,
@@ -25,6 +26,7 @@ export default function GraphFrame({
   columnLines = QUARTERS,
   rowLines = CENTER,
   style,
+  renderOverlay,
   children,
   ...viewProps
 }) {
@@ -54,6 +56,7 @@ export default function GraphFrame({
           {detail}
         </AppText>
       </View>
+      {size && renderOverlay?.(size)}
     </View>
   );
 }

@@ -1,17 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { KNOB_TEXT_LINE_HEIGHT } from '../../domain/editLayout.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import AppText from '../ui/AppText.js';
 import Touchable from '../ui/Touchable.js';
 import KnobDial from './KnobDial.js';
 import MappingBadge from './MappingBadge.js';
 
-const LABEL_HEIGHT = 18;
-const VALUE_HEIGHT = 18;
-/** A knob is this much higher than its dial. */
-export const KNOB_TEXT_HEIGHT = LABEL_HEIGHT + VALUE_HEIGHT;
-
-const MAX_FONT_SCALE = 1.2;
 const VALUE_HIT_SLOP = { top: 8, bottom: 18 };
 
 const ACCESSIBILITY_ACTIONS = [
@@ -38,6 +33,7 @@ export default function Knob({
   originPosition,
   tone,
   size,
+  isNarrow,
   dragMode,
   midiStatus,
   gesture,
@@ -66,8 +62,7 @@ export default function Knob({
             tone={isActive ? tone : 'muted'}
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={[styles.label, size < 48 && styles.smallLabel]}
+            style={[styles.label, isNarrow && styles.narrowLabel]}
           >
             {dragMode === 'fine' ? 'Fine' : label}
           </AppText>
@@ -95,8 +90,7 @@ export default function Knob({
           tone={isActive ? tone : 'text'}
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={size < 48 && styles.smallValue}
+          style={isNarrow && styles.narrowValue}
         >
           {valueText}
         </AppText>
@@ -108,8 +102,8 @@ export default function Knob({
 const styles = StyleSheet.create({
   knob: { flex: 1, minWidth: 0 },
   dragArea: { alignItems: 'center' },
-  label: { height: LABEL_HEIGHT, maxWidth: '100%' },
-  smallLabel: { fontSize: 10, letterSpacing: 0.3 },
-  valueButton: { height: VALUE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  smallValue: { fontSize: 11.5 },
+  label: { height: KNOB_TEXT_LINE_HEIGHT, maxWidth: '100%' },
+  narrowLabel: { fontSize: 10, letterSpacing: 0.3 },
+  valueButton: { height: KNOB_TEXT_LINE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  narrowValue: { fontSize: 11.5 },
 });

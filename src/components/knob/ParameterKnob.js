@@ -1,5 +1,10 @@
-import { useMemo, useState } from 'react';
-import { getAdjacentValue, getKnobParameter, isBipolar } from '../../domain/knob.js';
+import { useEffect, useMemo, useState } from 'react';
+import {
+  getAdjacentValue,
+  getKnobParameter,
+  getOriginPosition,
+  MODEL_DEPENDENT_PATHS,
+} from '../../domain/knob.js';
 import { formatParameterValue } from '../../domain/parameterText.js';
 import { toNormalizedValue } from '../../domain/parameterValue.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
@@ -13,8 +18,6 @@ import { createKnobGesture } from './createKnobGesture.js';
 import Knob from './Knob.js';
 import ValueEntrySheet from './ValueEntrySheet.js';
 
-const EDIT_PATHS = ['edit1', 'edit2'];
-
 function getMidiStatus({ mappings, softTakeoverPaths }, path) {
   if (!mappings.some((mapping) => mapping.paramPath === path)) {
     return null;
@@ -22,10 +25,15 @@ function getMidiStatus({ mappings, softTakeoverPaths }, path) {
   return softTakeoverPaths.includes(path) ? 'softTakeover' : 'mapped';
 }
 
-/** The knob of one row of the parameter table. `tone` is a colour token; `size` is the diameter. */
-export default function ParameterKnob({ path, tone = 'accent', size = 52 }) {
-  const modelName = useAudiblePatch((patch) => (EDIT_PATHS.includes(path) ? patch.model : null));
-  const parameter = useMemo(() => getKnobParameter(path, modelName), [path, modelName]);
+/**
+ * The knob of one row of the parameter table. `tone` is a colour token, `size` is the dial's
+ * diameter, and `isNarrow` selects smaller text.
+ */
+export default function ParameterKnob({ path, tone = 'accent', size = 52, isNarrow = false }) {
+  const modelName = useAudiblePatch((patch) =>
+    MODEL_DEPENDENT_PATHS.includes(path) ? patch.model : null
+  );
+  const parameter = getKnobParameter(path, modelName);
   const value = useParameterValue(path);
   const control = useParameterControl(path);
   const midiStatus = useAppStore('midi', (state) => getMidiStatus(state, path));
@@ -37,14 +45,16 @@ export default function ParameterKnob({ path, tone = 'accent', size = 52 }) {
   const gesture = useMemo(
     () =>
       createKnobGesture({
-        parameter,
         control,
         playTick,
         setDragMode,
-        onLongPress: () => startLearn(parameter.path),
+        onLongPress: () => startLearn(control.path),
       }),
-    [parameter, control, playTick, startLearn]
+    [control, playTick, startLearn]
   );
+
+  // A knob that disappears during a drag never receives the end of its gesture.
+  useEffect(() => control.endGesture, [control]);
 
   const accessibilityActions = {
     increment: () => control.setValue(getAdjacentValue(parameter, control.getValue(), 1)),
@@ -60,9 +70,10 @@ export default function ParameterKnob({ path, tone = 'accent', size = 52 }) {
         name={parameter.name}
         valueText={formatParameterValue(parameter, value, dragMode === 'fine')}
         position={toNormalizedValue(parameter, value)}
-        originPosition={isBipolar(parameter) ? 0.5 : 0}
+        originPosition={getOriginPosition(parameter)}
         tone={tone}
         size={size}
+        isNarrow={isNarrow}
         dragMode={dragMode}
         midiStatus={midiStatus}
         gesture={gesture}

@@ -8,7 +8,7 @@ const DRAG_THRESHOLD = 4;
 // The translation of a pan omits the travel before activation; absolute coordinates include it.
 const getTouchPoint = (event) => ({ x: event.absoluteX, y: event.absoluteY });
 
-function createDragGesture({ parameter, control, playTick, setDragMode }) {
+function createDragGesture({ control, playTick, setDragMode }) {
   let touchDownPoint;
   let drag;
 
@@ -16,6 +16,7 @@ function createDragGesture({ parameter, control, playTick, setDragMode }) {
     const previousDrag = drag;
     drag = moveKnobDrag(drag, getTouchPoint(event));
     if (drag.position !== previousDrag.position) {
+      const parameter = control.getParameter();
       const previousValue = control.getValue();
       const value = getKnobValue(parameter, drag.position);
       control.setValue(value);
@@ -30,7 +31,7 @@ function createDragGesture({ parameter, control, playTick, setDragMode }) {
   }
 
   return Gesture.Pan()
-    .withTestId(`${parameter.path} drag`)
+    .withTestId(`${control.path} drag`)
     .runOnJS(true)
     .minDistance(DRAG_THRESHOLD)
     .maxPointers(1)
@@ -39,7 +40,8 @@ function createDragGesture({ parameter, control, playTick, setDragMode }) {
     })
     .onStart((event) => {
       control.beginGesture?.();
-      drag = startKnobDrag(toNormalizedValue(parameter, control.getValue()), touchDownPoint);
+      const position = toNormalizedValue(control.getParameter(), control.getValue());
+      drag = startKnobDrag(position, touchDownPoint);
       handleMove(event);
     })
     .onUpdate(handleMove)
@@ -53,22 +55,22 @@ function createDragGesture({ parameter, control, playTick, setDragMode }) {
  * Returns the drag, long press and double tap of one knob. `control` comes from
  * `useParameterControl`. `setDragMode` receives 'coarse', 'fine', or null when the drag ends.
  */
-export function createKnobGesture({ parameter, control, playTick, setDragMode, onLongPress }) {
+export function createKnobGesture({ control, playTick, setDragMode, onLongPress }) {
   const longPress = Gesture.LongPress()
-    .withTestId(`${parameter.path} long press`)
+    .withTestId(`${control.path} long press`)
     .runOnJS(true)
     .onStart(() => {
       playTick();
       onLongPress();
     });
   const doubleTap = Gesture.Tap()
-    .withTestId(`${parameter.path} double tap`)
+    .withTestId(`${control.path} double tap`)
     .runOnJS(true)
     .numberOfTaps(2)
     .onStart(() => {
       control.resetValue();
       playTick();
     });
-  const drag = createDragGesture({ parameter, control, playTick, setDragMode });
+  const drag = createDragGesture({ control, playTick, setDragMode });
   return Gesture.Race(drag, longPress, doubleTap);
 }

@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
+import { MODEL_KNOB_PATHS, TONE_KNOB_PATHS, VOICE_KNOB_PATHS } from '../../domain/editControls.js';
+import { useLayout } from '../../hooks/useLayout.js';
+import { usePanelLayout } from '../../hooks/usePanelLayout.js';
+import AppText from '../ui/AppText.js';
+import Card from '../ui/Card.js';
+import KnobRows from './KnobRows.js';
+import ModelGrid from './ModelGrid.js';
+import ModelScope from './ModelScope.js';
+
+const SHARED_KNOB_PATHS = [...TONE_KNOB_PATHS, ...VOICE_KNOB_PATHS];
+
+/** The Source panel on a large screen, where every model and every knob is visible at once. */
+export default function SourceOverview() {
+  const { gap } = useLayout();
+  const { sectionDirection } = usePanelLayout();
+  const isRow = sectionDirection === 'row';
+
+  return (
+    <View style={[styles.fill, { flexDirection: sectionDirection, gap }]}>
+      <Card style={[styles.card, isRow && styles.sideModelCard]}>
+        <AppText variant="label">Model</AppText>
+        <ModelGrid columnCount={isRow ? 3 : 6} isStacked={!isRow} />
+      </Card>
+      <View style={[styles.fill, { gap }]}>
+        <Card style={[styles.card, styles.scopeCard]}>
+          <ModelScope />
+          <View style={styles.modelKnobs}>
+            <KnobRows paths={MODEL_KNOB_PATHS} tone="accent" knobsPerRow={2} dialSize={92} />
+          </View>
+        </Card>
+        <Card style={styles.sharedKnobCard}>
+          <KnobRows
+            paths={SHARED_KNOB_PATHS}
+            tone="accent"
+            knobsPerRow={SHARED_KNOB_PATHS.length}
+            dialSize={58}
+          />
+        </Card>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  card: { padding: SPACING.md, gap: SPACING.sm },
+  sideModelCard: { width: '41%' },
+  scopeCard: { flex: 1, flexDirection: 'row' },
+  modelKnobs: { width: 224 },
+  sharedKnobCard: { paddingVertical: SPACING.md, paddingHorizontal: SPACING.xs },
+});

@@ -1,0 +1,10 @@
+import { createEnvelopeGraph } from '../../domain/graphs/envelopeGraph.js';
+import { useAudiblePatch } from '../../hooks/useParameter.js';
+import Graph from './Graph.js';
+
+/** `envelope` is a row of ENVELOPES. */
+export default function EnvelopeGraph({ envelope }) {
+  const values = useAudiblePatch((patch) => patch[envelope.path]);
+  const amount = useAudiblePatch((patch) => patch[envelope.amountPath]);
+  return <Graph graph={createEnvelopeGraph(envelope, values, amount)} tone={envelope.tone} />;
+}
