@@ -6,6 +6,7 @@ import AppProviders from './src/components/frame/AppProviders.js';
 import ErrorBoundary from './src/components/frame/ErrorBoundary.js';
 import MidiLearnPrompt from './src/components/knob/MidiLearnPrompt.js';
 import PresetDialogs from './src/components/presets/PresetDialogs.js';
+import UnlockSheet from './src/components/UnlockSheet.js';
 import { ServicesContext } from './src/hooks/contexts.js';
 import RootTabs from './src/screens/RootTabs.js';
 
@@ -20,6 +21,7 @@ export default function App({ services }) {
               <AppFrame>
                 <RootTabs />
                 <PresetDialogs />
+                <UnlockSheet />
                 <MidiLearnPrompt />
               </AppFrame>
             </AppProviders>

@@ -2,11 +2,13 @@
 import { registerRootComponent } from 'expo';
 import App from '../App.js';
 import { createPreviewServices } from './createPreviewServices.js';
+import { installDevPanel } from './panel/installDevPanel.js';
 import { usePreviewFonts } from './usePreviewFonts.js';
 import { connectWebMidi } from './webMidi.js';
 
 const services = createPreviewServices();
 connectWebMidi(services.midiDevices);
+installDevPanel(services);
 
 function Preview() {
   return usePreviewFonts() && <App services={services} />;

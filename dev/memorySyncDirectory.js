@@ -1,8 +1,10 @@
+import { delay } from './delay.js';
 import { createEmitter } from './emitter.js';
 
 /**
  * An in-memory directory that several devices can share. `files` maps a file name to
- * `{ text, modifiedAtMs, isDownloaded }`.
+ * `{ text, modifiedAtMs, isDownloaded }`. Set `isReachable`, `isListingComplete` or `latencyMs` to
+ * make it fail, list only provisionally, or answer slowly.
  */
 export function createMemoryDirectory({
   uri = 'memory://cloud',
@@ -25,7 +27,16 @@ export function createMemoryDirectory({
     return freeName;
   }
 
-  return { uri, name, files, putFile, addFile, isReachable: true, isListingComplete: true };
+  return {
+    uri,
+    name,
+    files,
+    putFile,
+    addFile,
+    isReachable: true,
+    isListingComplete: true,
+    latencyMs: 0,
+  };
 }
 
 /**
@@ -61,6 +72,7 @@ export function createMemorySyncDirectory({
 
     async listFolder(uri) {
       const directory = openDirectory(uri);
+      await delay(directory.latencyMs);
       const files = [...directory.files].map(([name, { text, modifiedAtMs, isDownloaded }]) => ({
         uri: `${uri}/${name}`,
         name,

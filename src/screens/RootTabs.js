@@ -8,6 +8,7 @@ import { useLayout } from '../hooks/useLayout.js';
 import EditScreen from './EditScreen.js';
 import PlayScreen from './PlayScreen.js';
 import PresetsScreen from './PresetsScreen.js';
+import SettingsScreen from './SettingsScreen.js';
 
 const Tab = createBottomTabNavigator();
 
@@ -36,6 +37,7 @@ export default function RootTabs() {
         <Tab.Screen name="Play" component={PlayScreen} />
         <Tab.Screen name="Edit" component={EditScreen} />
         <Tab.Screen name="Presets" component={PresetsScreen} />
+        <Tab.Screen name="Settings" component={SettingsScreen} />
       </Tab.Navigator>
       <AudioStatusBanner />
     </View>

@@ -10,6 +10,7 @@ import { createPatchStore } from './patchStore.js';
 import { createPerformanceStore } from './performanceStore.js';
 import { createPresetActionsStore } from './presetActionsStore.js';
 import { createSettingsStore } from './settingsStore.js';
+import { createSyncStore } from './syncStore.js';
 
 // A store may use only the stores above it, both when it is created and when it is initialized.
 const STORE_FACTORIES = {
@@ -25,6 +26,7 @@ const STORE_FACTORIES = {
   presetActions: createPresetActionsStore,
   midi: createMidiStore,
   bluetooth: createBluetoothStore,
+  sync: createSyncStore,
 };
 
 /** Creates the stores of one root. This has no side effect; `initializeStores` starts them. */

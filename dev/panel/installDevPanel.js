@@ -1,0 +1,55 @@
+import { createRoot } from 'react-dom/client';
+import { createMemoryStorage } from '../memoryStorage.js';
+import { createMemorySyncDirectory } from '../memorySyncDirectory.js';
+import { ENTITLEMENT_MODES } from '../simulatedEntitlements.js';
+import { launchSyncDevice } from '../syncDevice.js';
+import DevPanel from './DevPanel.js';
+
+const TOGGLE_KEY_CODE = 'F2';
+
+async function launchSecondDevice({ syncDirectory: { cloudDirectory }, createId, getCurrentTime }) {
+  const stores = await launchSyncDevice({
+    storage: createMemoryStorage(),
+    syncDirectory: createMemorySyncDirectory({ cloudDirectory }),
+    createId,
+    getCurrentTime,
+  });
+  await stores.sync.getState().chooseDirectory();
+  return stores;
+}
+
+function applyStoreMode(entitlements, mode) {
+  if (!ENTITLEMENT_MODES.includes(mode)) {
+    throw new Error(`store must be one of ${ENTITLEMENT_MODES.join(', ')}, received ${mode}`);
+  }
+  entitlements.setMode(mode);
+}
+
+/**
+ * Adds the panel that controls the stand-ins in `services`, beside the app and outside its tree.
+ * F2 shows and hides it. In the URL, `?panel` starts with it shown, and `?store=locked` starts the
+ * app store in that mode.
+ */
+export function installDevPanel(services) {
+  const searchParameters = new URLSearchParams(location.search);
+  const root = createRoot(document.body.appendChild(document.createElement('div')));
+  let secondDeviceLaunch;
+  let isShown = false;
+
+  async function togglePanel() {
+    isShown = !isShown;
+    secondDeviceLaunch ??= launchSecondDevice(services);
+    const secondDeviceStores = await secondDeviceLaunch;
+    root.render(
+      isShown && <DevPanel services={services} secondDeviceStores={secondDeviceStores} />
+    );
+  }
+
+  window.addEventListener('keydown', ({ code }) => code === TOGGLE_KEY_CODE && togglePanel());
+  if (searchParameters.has('store')) {
+    applyStoreMode(services.entitlements, searchParameters.get('store'));
+  }
+  if (searchParameters.has('panel')) {
+    togglePanel();
+  }
+}
