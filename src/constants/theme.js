@@ -64,6 +64,17 @@ export const THEMES = {
   },
 };
 
+/** Gradients from a key's back to its front. Keys are ivory and ebony in both themes. */
+export const KEY_COLORS = {
+  white: ['#DDD9CB', '#FBFAF3', '#FFFEFA'],
+  litWhite: ['#E3A81A', '#F3C64B', '#FFE08A'],
+  black: ['#090C13', '#171F2E', '#2A354A'],
+  litBlack: ['#8A5D07', '#C99213', '#FBBF24'],
+  blackFront: '#0B0F17',
+  litBlackFront: '#B57F0C',
+  label: '#4B566B',
+};
+
 export const THEME_NAMES = Object.keys(THEMES);
 
 /** Returns the theme `themeName`, or the one for the system's `colorScheme` when it is null. */

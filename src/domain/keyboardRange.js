@@ -50,6 +50,12 @@ export function getVisibleRange({ size, anchorNote, whiteKeyCapacity }) {
   };
 }
 
+/** Returns the white key from which a range of `noteSpan` semitones is centred on `centerNote`. */
+export function getCenteredAnchorNote(centerNote, noteSpan) {
+  const note = Math.max(0, Math.round(centerNote - noteSpan / 2));
+  return isBlackKey(note) ? note - 1 : note;
+}
+
 /** `direction` is -1 for down and 1 for up. */
 export function canShiftRange(keyboard, direction) {
   const edge = direction < 0 ? 'firstNote' : 'lastNote';

@@ -3,6 +3,7 @@ import { getComputerKeyNote, OCTAVE_DIRECTIONS_BY_CODE } from '../domain/compute
 import { getVisibleRange } from '../domain/keyboardRange.js';
 
 export const DEFAULT_VELOCITY = 100;
+export const SHORT_NOTE_DURATION_MS = 500;
 
 const PITCH_BEND_STATUS = 0xe0;
 const CONTROL_CHANGE_STATUS = 0xb0;
@@ -74,6 +75,13 @@ export function createNoteInputSlice(engine, set, get) {
     startPress,
     endPress,
     endSourcePresses,
+
+    /** For a screen reader, which reports that a key was activated but not for how long. */
+    playShortNote(note) {
+      const pressId = Symbol('short note');
+      startPress(pressId, note, DEFAULT_VELOCITY);
+      setTimeout(() => endPress(pressId), SHORT_NOTE_DURATION_MS);
+    },
 
     handleComputerKey({ type, code }) {
       if (type === 'keyDown') {

@@ -1,9 +1,15 @@
 import { useLayout } from '../../hooks/useLayout.js';
+import KeyboardDock from '../keyboard/KeyboardDock.js';
 import BottomTabs from './BottomTabs.js';
 
-/** Everything that stays mounted below the screens. */
+/** The navigator's tab bar slot: everything that stays mounted below the screens. */
 export default function TabBar({ state, navigation }) {
   const { isWide } = useLayout();
   const routeName = state.routes[state.index].name;
-  return <>{!isWide && <BottomTabs routeName={routeName} onSelect={navigation.navigate} />}</>;
+  return (
+    <>
+      <KeyboardDock routeName={routeName} />
+      {!isWide && <BottomTabs routeName={routeName} onSelect={navigation.navigate} />}
+    </>
+  );
 }

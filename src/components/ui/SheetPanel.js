@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
-import { BackHandler, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '../../constants/theme.js';
@@ -11,6 +11,7 @@ import { useTheme } from '../../hooks/useTheme.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 import SheetFooter from './SheetFooter.js';
+import Touchable from './Touchable.js';
 
 // Below this free height a title, a field and a row of buttons no longer fit above one another.
 const STACKED_MIN_HEIGHT = 260;
@@ -61,7 +62,13 @@ export default function SheetPanel({
         aria-hidden
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, backdropStyle]}
       >
-        <Pressable accessible={false} focusable={false} style={styles.backdrop} onPress={onClose} />
+        <Touchable
+          role="none"
+          focusable={false}
+          hitSlop={0}
+          style={styles.backdrop}
+          onPress={onClose}
+        />
       </Animated.View>
       <Animated.View
         role="dialog"

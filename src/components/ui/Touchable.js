@@ -1,44 +1,68 @@
-import { StyleSheet } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE } from '../../constants/theme.js';
 
 const DEFAULT_HIT_SLOP = (MIN_TOUCH_SIZE - CONTROL_HEIGHT) / 2;
+const MAX_PRESS_DISTANCE = 20;
+const MAX_PRESS_DURATION_MS = 60000;
 const CHECKABLE_ROLES = ['checkbox', 'radio', 'switch'];
+const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 
 /**
- * The base of every tappable control. Gesture Handler's Pressable responds while other fingers hold
- * keys; React Native's own sends every finger to the view that the first one touched.
+ * The base of every tappable control. It uses a gesture so that it responds while other fingers
+ * hold keys; on Android, Pressable receives no touch that begins after another one.
  */
 export default function Touchable({
   label,
   role = 'button',
   isDisabled = false,
   isSelected,
+  hitSlop = DEFAULT_HIT_SLOP,
+  onPress,
   style,
-  ...pressableProps
+  ...viewProps
 }) {
+  const [isPressed, setIsPressed] = useState(false);
+  const gesture = useMemo(
+    () =>
+      Gesture.Tap()
+        .runOnJS(true)
+        .enabled(!isDisabled)
+        .hitSlop(hitSlop)
+        .maxDistance(MAX_PRESS_DISTANCE)
+        .maxDuration(MAX_PRESS_DURATION_MS)
+        .shouldCancelWhenOutside(false)
+        .onBegin(() => setIsPressed(true))
+        .onStart(() => onPress?.())
+        .onFinalize(() => setIsPressed(false)),
+    [hitSlop, isDisabled, onPress]
+  );
   const selectionProp = CHECKABLE_ROLES.includes(role) ? 'aria-checked' : 'aria-selected';
+
   return (
-    <Pressable
-      accessibilityRole={role}
-      accessibilityLabel={label}
-      aria-disabled={isDisabled}
-      {...{ [selectionProp]: isSelected }}
-      disabled={isDisabled}
-      hitSlop={DEFAULT_HIT_SLOP}
-      style={({ pressed }) => [
-        styles.base,
-        style,
-        pressed && styles.pressed,
-        isDisabled && styles.disabled,
-      ]}
-      {...pressableProps}
-    />
+    <GestureDetector gesture={gesture} touchAction="manipulation">
+      <View
+        accessible
+        accessibilityRole={role}
+        accessibilityLabel={label}
+        accessibilityActions={ACTIVATE_ACTIONS}
+        onAccessibilityAction={() => !isDisabled && onPress?.()}
+        aria-disabled={isDisabled}
+        {...{ [selectionProp]: isSelected }}
+        focusable={!isDisabled}
+        hitSlop={hitSlop}
+        // Claiming the touch keeps an enclosing ScrollView from treating it as a tap on nothing.
+        onStartShouldSetResponder={() => !isDisabled}
+        style={[styles.base, style, isDisabled ? styles.disabled : isPressed && styles.pressed]}
+        {...viewProps}
+      />
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  base: { userSelect: 'none' },
+  base: { cursor: 'pointer' },
   pressed: { opacity: 0.6 },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: 0.4, cursor: 'auto' },
 });

@@ -1,0 +1,58 @@
+import { useLayoutEffect, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getDockLayout } from '../../domain/dockLayout.js';
+import { getNarrowRange, splitIntoRows } from '../../domain/keyboardRange.js';
+import { useAppStore } from '../../hooks/useAppStore.js';
+import { useLayout } from '../../hooks/useLayout.js';
+import { useStores } from '../../hooks/useStores.js';
+import { useVisibleRange } from '../../hooks/useVisibleRange.js';
+import PerformanceBar from '../play/PerformanceBar.js';
+import ExpressionStrips from './ExpressionStrips.js';
+import Keyboard from './Keyboard.js';
+
+/**
+ * The app's one keyboard, sized for the screen `routeName`. It collapses instead of unmounting,
+ * so that a held note survives every change of screen.
+ */
+export default function KeyboardDock({ routeName }) {
+  const layout = useLayout();
+  const dock = getDockLayout(layout, routeName);
+  const { isNarrow, rowCount, whiteKeyCapacity } = dock;
+  const range = useVisibleRange();
+  const size = useAppStore('keyboard', (state) => state.size);
+  const { setWhiteKeyCapacity } = useStores().keyboard.getState();
+
+  useLayoutEffect(
+    () => setWhiteKeyCapacity(whiteKeyCapacity),
+    [setWhiteKeyCapacity, whiteKeyCapacity]
+  );
+
+  const ranges = useMemo(
+    () => (isNarrow ? [getNarrowRange(range)] : splitIntoRows(range, size, rowCount)),
+    [isNarrow, range, size, rowCount]
+  );
+
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={dock.isHidden}
+      style={[
+        { paddingHorizontal: layout.gutter, paddingBottom: layout.gap, gap: layout.gap },
+        dock.isHidden && styles.collapsed,
+      ]}
+    >
+      {dock.hasControls && <PerformanceBar />}
+      <View style={[styles.keysRow, { gap: dock.stripGap }]}>
+        {dock.hasControls && (
+          <ExpressionStrips width={dock.stripWidth} height={dock.keysHeight} gap={dock.stripGap} />
+        )}
+        <Keyboard ranges={ranges} width={dock.keysWidth} height={dock.keysHeight} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  collapsed: { height: 0, paddingBottom: 0, overflow: 'hidden' },
+  keysRow: { flexDirection: 'row' },
+});
