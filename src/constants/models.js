@@ -15,6 +15,8 @@ const CHORD_NAMES = [
   'Min 9',
 ];
 
+const VOICING_NAMES = ['Close', 'Inverted', 'Lifted', 'Open', 'Bass', 'Deep', 'Spread', 'Wide'];
+
 const VPM_RATIO_NAMES = [0.5, 1, 1.5, 2, 3, 3.5, 4, 5, 6, 7, 9, 11, 14].map((ratio) => `×${ratio}`);
 
 /**
@@ -62,7 +64,7 @@ export const MODELS = [
     name: 'Chord',
     description: 'A four-note chord under every key.',
     edit1: { label: 'Chord', stepNames: CHORD_NAMES },
-    edit2: { label: 'Voicing' },
+    edit2: { label: 'Voicing', stepNames: VOICING_NAMES },
   },
   {
     name: 'Comb',
