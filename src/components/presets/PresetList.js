@@ -2,6 +2,7 @@ import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
 import { SPACING } from '../../constants/theme.js';
+import { clampNumber } from '../../domain/parameterValue.js';
 import { getListRows } from '../../domain/presetBrowser.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
 import { useLayout } from '../../hooks/useLayout.js';
@@ -9,6 +10,8 @@ import { getListRowHeight } from './listRowHeight.js';
 import PresetListRow from './PresetListRow.js';
 
 const HEADING_HEIGHT = 32;
+// The share of the root's height that the list can take, beside the header and the keyboard.
+const MAX_LIST_HEIGHT_RATIO = 0.65;
 const LIST_PADDING = SPACING.xs;
 
 function getRowLayouts(rows, rowHeight) {
@@ -22,6 +25,15 @@ function getRowLayouts(rows, rowHeight) {
     nextOffset += layout.length;
     return layout;
   });
+}
+
+/** Returns the scroll offset that centres a hidden row, or that just uncovers a clipped one. */
+function getRevealingOffset(rowLayout, viewport) {
+  const minOffset = rowLayout.offset + rowLayout.length + LIST_PADDING - viewport.height;
+  const maxOffset = rowLayout.offset - LIST_PADDING;
+  const nearestOffset = clampNumber(viewport.offset, minOffset, maxOffset);
+  const isHidden = Math.abs(nearestOffset - viewport.offset) > rowLayout.length;
+  return Math.max(0, isHidden ? (minOffset + maxOffset) / 2 : nearestOffset);
 }
 
 /** The virtualized list. It keeps the loaded preset in view, and starts a search at the top. */
@@ -48,9 +60,8 @@ export default function PresetList({ presetsByCategory, category, query, columnC
     if (!rowLayout || viewport.height === 0) {
       return;
     }
-    const top = rowLayout.offset - viewport.offset;
-    if (top + rowLayout.length <= 0 || top >= viewport.height) {
-      const offset = Math.max(0, rowLayout.offset - (viewport.height - rowLayout.length) / 2);
+    const offset = getRevealingOffset(rowLayout, viewport);
+    if (offset !== viewport.offset) {
       listRef.current.scrollToOffset({ offset, animated: false });
     }
   }
@@ -84,7 +95,7 @@ export default function PresetList({ presetsByCategory, category, query, columnC
       data={rows}
       renderItem={renderRow}
       getItemLayout={(_, index) => rowLayouts[index]}
-      initialNumToRender={Math.ceil(height / rowHeight / 1.5)}
+      initialNumToRender={Math.ceil((height * MAX_LIST_HEIGHT_RATIO) / rowHeight)}
       windowSize={3}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
