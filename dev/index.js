@@ -3,11 +3,13 @@ import { registerRootComponent } from 'expo';
 import App from '../App.js';
 import { createPreviewServices } from './createPreviewServices.js';
 import { installDevPanel } from './panel/installDevPanel.js';
+import { suppressEmulatedMouseEvents } from './suppressEmulatedMouseEvents.js';
 import { usePreviewFonts } from './usePreviewFonts.js';
 import { connectWebMidi } from './webMidi.js';
 
 const services = createPreviewServices();
 connectWebMidi(services.midiDevices);
+suppressEmulatedMouseEvents();
 installDevPanel(services);
 
 function Preview() {

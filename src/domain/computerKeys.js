@@ -1,4 +1,4 @@
-import { OCTAVE_NOTE_COUNT } from './keyboardRange.js';
+import { clampLowNote, OCTAVE_NOTE_COUNT } from './keyboardRange.js';
 
 // Physical positions, as on a US layout: the home row is white and the row above it is black.
 const NOTE_KEY_CODES = [...'AWSEDFTGYHUJK'].map((letter) => `Key${letter}`);
@@ -11,6 +11,6 @@ export const OCTAVE_DIRECTIONS_BY_CODE = { KeyZ: -1, KeyX: 1 };
  */
 export function getComputerKeyNote(code, firstNote) {
   const semitoneOffset = NOTE_KEY_CODES.indexOf(code);
-  const octaveIndex = Math.round(firstNote / OCTAVE_NOTE_COUNT) + 1;
+  const octaveIndex = Math.round(clampLowNote(firstNote) / OCTAVE_NOTE_COUNT) + 1;
   return semitoneOffset < 0 ? null : octaveIndex * OCTAVE_NOTE_COUNT + semitoneOffset;
 }

@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import AudioStatusBanner from '../components/frame/AudioStatusBanner.js';
 import TabBar from '../components/frame/TabBar.js';
 import { SPACING } from '../constants/theme.js';
 import { useLayout } from '../hooks/useLayout.js';
@@ -39,7 +38,6 @@ export default function RootTabs() {
         <Tab.Screen name="Presets" component={PresetsScreen} />
         <Tab.Screen name="Settings" component={SettingsScreen} />
       </Tab.Navigator>
-      <AudioStatusBanner />
     </View>
   );
 }

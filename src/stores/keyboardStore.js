@@ -45,6 +45,8 @@ export function createKeyboardStore({ engine, computerKeyboard }, { settings, pa
       lowNote: INIT_PATCH.keyboardLowNote,
       /** How many white keys fit on screen with 88 keys; the mounted keyboard reports it. */
       whiteKeyCapacity: 22,
+      /** A host has a keyboard of its own, so the plug-in's can be hidden. */
+      areKeysVisible: true,
 
       initialize() {
         set({ size: settings.getState().keyboardSize });
@@ -58,6 +60,7 @@ export function createKeyboardStore({ engine, computerKeyboard }, { settings, pa
       },
 
       setAnchorNote,
+      toggleKeysVisibility: () => set({ areKeysVisible: !get().areKeysVisible }),
       setSize: (size) => set({ size }),
       setWhiteKeyCapacity: (whiteKeyCapacity) => set({ whiteKeyCapacity }),
       shiftOctave: (direction) => setAnchorNote(getShiftedAnchorNote(get(), direction)),

@@ -16,8 +16,11 @@ export function selectActiveTempo({ hostTempo, tempo }) {
   return hostTempo ?? tempo;
 }
 
-/** Holds the table's performance rows, nested by path, and keeps engine and settings equal to them. */
-export function createPerformanceStore({ engine, getCurrentTime }, { settings }) {
+/**
+ * Holds the table's performance rows, nested by path. The app loads them from settings and saves
+ * them there. In a host they belong to the project, so they are read from the engine instead.
+ */
+export function createPerformanceStore({ engine, getCurrentTime, host }, { settings }) {
   let tapTimesMs = [];
   let unsubscribers = [];
 
@@ -34,7 +37,7 @@ export function createPerformanceStore({ engine, getCurrentTime }, { settings })
       const [key] = path.split('.');
       const changes = { [key]: setNestedValue(get(), path, value)[key] };
       set(changes);
-      if (PERSISTED_KEYS.includes(key)) {
+      if (!host && PERSISTED_KEYS.includes(key)) {
         settings.getState().updateSettings(changes);
       }
     }
@@ -51,7 +54,15 @@ export function createPerformanceStore({ engine, getCurrentTime }, { settings })
       ).forEach((path) => sendValue(path, getNestedValue(get(), path)));
     }
 
-    function followEngine({ parameterChanges = [], hostTempo }) {
+    function readEngineValues() {
+      const valuesByPath = engine.getParameterValues();
+      PERFORMANCE_PATHS.forEach((path) => storeValue(path, valuesByPath[path]));
+    }
+
+    function followEngine({ parameterChanges = [], hostTempo, hasHostStateChanged }) {
+      if (hasHostStateChanged) {
+        readEngineValues();
+      }
       parameterChanges
         .filter(({ path }) => PERFORMANCE_PATHS.includes(path))
         .forEach(({ path, value }) => storeValue(path, value));
@@ -66,9 +77,14 @@ export function createPerformanceStore({ engine, getCurrentTime }, { settings })
       hostTempo: null,
 
       initialize() {
+        unsubscribers = [engine.subscribe(followEngine)];
+        if (host) {
+          readEngineValues();
+          return;
+        }
         set(pickPersistedValues(settings.getState()));
         PERFORMANCE_PATHS.forEach((path) => sendValue(path, getNestedValue(get(), path)));
-        unsubscribers = [settings.subscribe(followSettings), engine.subscribe(followEngine)];
+        unsubscribers.push(settings.subscribe(followSettings));
       },
 
       setParameter(path, requestedValue) {

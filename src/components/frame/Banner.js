@@ -1,7 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme.js';
 import { useEntranceStyle } from '../../hooks/useEntranceStyle.js';
 import { useTheme } from '../../hooks/useTheme.js';
@@ -9,15 +8,20 @@ import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
 import IconButton from '../ui/IconButton.js';
 
-const HEADER_CLEARANCE = 56;
-
-/** A message that floats below the header, clear of the tabs, keys and software keyboard. */
-export default function Banner({ icon: Icon, tone, message, actionLabel, onAction, onDismiss }) {
+/** A floating message. `anchorStyle` positions the area in which it is centred. */
+export default function Banner({
+  icon: Icon,
+  tone,
+  message,
+  actionLabel,
+  onAction,
+  onDismiss,
+  anchorStyle,
+}) {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
   const entranceStyle = useEntranceStyle(-SPACING.sm);
   return (
-    <View style={[styles.anchor, { top: insets.top + HEADER_CLEARANCE }]}>
+    <View style={[styles.anchor, anchorStyle]}>
       <Animated.View
         style={[
           styles.banner,
@@ -39,9 +43,11 @@ export default function Banner({ icon: Icon, tone, message, actionLabel, onActio
 const styles = StyleSheet.create({
   anchor: {
     position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
+    left: 0,
+    right: 0,
+    paddingHorizontal: SPACING.lg,
     alignItems: 'center',
+    justifyContent: 'center',
     pointerEvents: 'box-none',
   },
   banner: {

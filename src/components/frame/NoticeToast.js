@@ -2,11 +2,16 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppStore } from '../../hooks/useAppStore.js';
 import { useStores } from '../../hooks/useStores.js';
 import Banner from './Banner.js';
 
+// Below the header the toast is clear of the tabs, the keys and the software keyboard.
+const HEADER_CLEARANCE = 56;
+
 export default function NoticeToast() {
+  const insets = useSafeAreaInsets();
   const notice = useAppStore('notice', (state) => state.notice);
   const { dismissNotice } = useStores().notice.getState();
 
@@ -34,6 +39,7 @@ export default function NoticeToast() {
       actionLabel={notice.actionLabel}
       onAction={notice.onAction && runAction}
       onDismiss={dismissNotice}
+      anchorStyle={{ top: insets.top + HEADER_CLEARANCE }}
     />
   );
 }

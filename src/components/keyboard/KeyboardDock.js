@@ -6,6 +6,7 @@ import { useAppStore } from '../../hooks/useAppStore.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useStores } from '../../hooks/useStores.js';
 import { useVisibleRange } from '../../hooks/useVisibleRange.js';
+import AudioStatusBanner from '../frame/AudioStatusBanner.js';
 import PerformanceBar from '../play/PerformanceBar.js';
 import ExpressionStrips from './ExpressionStrips.js';
 import Keyboard from './Keyboard.js';
@@ -20,6 +21,8 @@ export default function KeyboardDock({ routeName }) {
   const { isNarrow, rowCount, whiteKeyCapacity } = dock;
   const range = useVisibleRange();
   const size = useAppStore('keyboard', (state) => state.size);
+  const areKeysVisible = useAppStore('keyboard', (state) => state.areKeysVisible);
+  const isCollapsed = dock.isHidden || (!areKeysVisible && !dock.hasControls);
   const { setWhiteKeyCapacity } = useStores().keyboard.getState();
 
   useLayoutEffect(
@@ -35,18 +38,19 @@ export default function KeyboardDock({ routeName }) {
   return (
     <View
       collapsable={false}
-      aria-hidden={dock.isHidden}
+      aria-hidden={isCollapsed}
       style={[
         { paddingHorizontal: layout.gutter, paddingBottom: layout.gap, gap: layout.gap },
-        dock.isHidden && styles.collapsed,
+        isCollapsed && styles.collapsed,
       ]}
     >
       {dock.hasControls && <PerformanceBar />}
-      <View style={[styles.keysRow, { gap: dock.stripGap }]}>
+      <View style={[styles.keysRow, { gap: dock.stripGap }, !areKeysVisible && styles.removed]}>
         {dock.hasControls && (
           <ExpressionStrips width={dock.stripWidth} height={dock.keysHeight} gap={dock.stripGap} />
         )}
         <Keyboard ranges={ranges} width={dock.keysWidth} height={dock.keysHeight} />
+        <AudioStatusBanner />
       </View>
     </View>
   );
@@ -54,5 +58,6 @@ export default function KeyboardDock({ routeName }) {
 
 const styles = StyleSheet.create({
   collapsed: { height: 0, paddingBottom: 0, overflow: 'hidden' },
+  removed: { display: 'none' },
   keysRow: { flexDirection: 'row' },
 });

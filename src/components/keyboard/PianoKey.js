@@ -6,7 +6,7 @@ import { isBlackKey } from '../../domain/keyboardRange.js';
 import { getNoteName } from '../../domain/noteNames.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
 
-const WHITE_KEY_GAP = 1.5;
+const WHITE_KEY_GAP = 2;
 const GRADIENT_LOCATIONS = [0, 0.3, 1];
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 

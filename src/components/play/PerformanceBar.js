@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { isTempoInHeader } from '../../domain/dockLayout.js';
 import { useLayout } from '../../hooks/useLayout.js';
+import { useServices } from '../../hooks/useServices.js';
 import KeyboardSizeControl from '../keyboard/KeyboardSizeControl.js';
+import KeysVisibilityButton from '../keyboard/KeysVisibilityButton.js';
 import OctaveButtons from '../keyboard/OctaveButtons.js';
 import RangeStrip from '../keyboard/RangeStrip.js';
 import ArpeggiatorControl from './ArpeggiatorControl.js';
@@ -12,6 +14,7 @@ import TempoControl from './TempoControl.js';
 
 /** The controls directly above the keys: one row on wide layouts and two in portrait. */
 function PerformanceBar() {
+  const { host } = useServices();
   const layout = useLayout();
   return (
     <View style={layout.isWide ? styles.row : styles.stack}>
@@ -19,6 +22,7 @@ function PerformanceBar() {
         <OctaveButtons />
         <RangeStrip />
         <KeyboardSizeControl />
+        {host && <KeysVisibilityButton />}
       </View>
       <View style={styles.row}>
         <SwitchButton path="isLatchEnabled" />

@@ -14,7 +14,7 @@ const SECOND_ROW = [
   { path: 'ampEnv.attack', tone: 'accent' },
   { path: 'ampEnv.release', tone: 'accent' },
   { path: 'resonance', tone: 'signal' },
-  { path: 'lfoDepth', tone: 'modulation' },
+  { path: 'drive', tone: 'accent' },
 ];
 
 /** The knobs that a performer reaches for. `knobSize` is their diameter. */

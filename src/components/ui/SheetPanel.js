@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
-import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '../../constants/theme.js';
+import { useAndroidBack } from '../../hooks/useAndroidBack.js';
 import { useEntranceStyle } from '../../hooks/useEntranceStyle.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useSoftwareKeyboardHeight } from '../../hooks/useSoftwareKeyboardHeight.js';
@@ -38,16 +39,10 @@ export default function SheetPanel({
   const isInline = keyboardHeight > 0 && height - keyboardHeight < STACKED_MIN_HEIGHT;
   const bottomInset = Math.max(keyboardHeight, insets.bottom);
 
+  useAndroidBack(onClose);
   useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose?.();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   return (
     <View

@@ -20,6 +20,8 @@ export default function Touchable({
   isSelected,
   hitSlop = DEFAULT_HIT_SLOP,
   onPress,
+  onPressIn,
+  onPressOut,
   style,
   ...viewProps
 }) {
@@ -33,10 +35,16 @@ export default function Touchable({
         .maxDistance(MAX_PRESS_DISTANCE)
         .maxDuration(MAX_PRESS_DURATION_MS)
         .shouldCancelWhenOutside(false)
-        .onBegin(() => setIsPressed(true))
+        .onBegin(() => {
+          onPressIn?.();
+          setIsPressed(true);
+        })
         .onStart(() => onPress?.())
-        .onFinalize(() => setIsPressed(false)),
-    [hitSlop, isDisabled, onPress]
+        .onFinalize(() => {
+          onPressOut?.();
+          setIsPressed(false);
+        }),
+    [hitSlop, isDisabled, onPress, onPressIn, onPressOut]
   );
   const selectionProp = CHECKABLE_ROLES.includes(role) ? 'aria-checked' : 'aria-selected';
 
