@@ -29,6 +29,7 @@ export function createLibraryStore(services, { notice }) {
   const { createId, getCurrentTime } = services;
   const repository = services.presetRepository ?? createPresetRepository(services.storage, notice);
   let storedLibrary = EMPTY_LIBRARY;
+  let storedChangeCount = 0;
   let lastOperation = Promise.resolve();
   let unsubscribe;
 
@@ -49,20 +50,34 @@ export function createLibraryStore(services, { notice }) {
       }
     }
 
-    async function load() {
-      const { library, isComplete, invalidCount } = await repository.load();
+    function applyLoadResult({ library, isComplete, invalidCount }) {
       storedLibrary = library;
       mergeIntoState(library);
       set({ isReadable: isComplete, invalidPresetCount: invalidCount });
     }
 
+    async function load() {
+      applyLoadResult(await repository.load());
+    }
+
+    /** Follows another writer, unless its newer record could displace a change not yet stored. */
+    async function reload() {
+      const result = await repository.load();
+      if (result.isComplete && storedChangeCount === get().localChangeCount) {
+        applyLoadResult(result);
+      }
+    }
+
     async function storeChanges() {
+      const { localChangeCount } = get();
       const library = getLibrary();
       const changes = getChangedRecords(storedLibrary, library);
       const isStored =
-        getRecords(changes).length === 0 || (await repository.store(library, changes));
+        getRecords(changes).length === 0 ||
+        (await repository.store(library, changes, storedLibrary));
       if (isStored) {
         storedLibrary = library;
+        storedChangeCount = localChangeCount;
       }
       set({ hasUnstoredChanges: !isStored });
       return isStored;
@@ -112,7 +127,7 @@ export function createLibraryStore(services, { notice }) {
       localChangeCount: 0,
 
       async initialize() {
-        unsubscribe = repository.subscribe?.(() => enqueue(load));
+        unsubscribe = repository.subscribe?.(() => enqueue(reload));
         await enqueue(load);
       },
       dispose: () => unsubscribe?.(),

@@ -47,6 +47,8 @@ export function createPresetActionsStore(services, stores) {
   return createStore((set, get) => ({
     ...createPresetImportSlice(services, stores, set, get),
     dialog: null,
+    /** `{ key, text }`: the name that was being typed when a sheet was dismissed. */
+    nameDraft: null,
 
     initialize() {
       unsubscribe = files.subscribeToIncomingFiles(get().importIncomingFiles);
@@ -59,13 +61,14 @@ export function createPresetActionsStore(services, stores) {
       entitlement.getState().requireUnlock(() => set({ dialog: { type: 'save' } })),
     openPresetMenu: (preset) => set({ dialog: { type: 'menu', preset } }),
     openRenameDialog: (preset) => set({ dialog: { type: 'rename', preset } }),
-    closeDialog: () => set({ dialog: null }),
+    closeDialog: () => set({ dialog: null, nameDraft: null }),
+    dismissDialog: (nameDraft) => set({ dialog: null, nameDraft }),
 
     /** Saves the current patch as `name`, over the user preset with that name if there is one. */
     async saveCurrentPatch(name) {
       const { loadCount, setParameter } = patch.getState();
       setParameter('keyboardLowNote', keyboard.getState().lowNote);
-      set({ dialog: null });
+      get().closeDialog();
       const result = await library.getState().savePreset(name, patch.getState().patch);
       const isStillLoaded = patch.getState().loadCount === loadCount;
       if (result.preset && isStillLoaded) {
@@ -81,24 +84,24 @@ export function createPresetActionsStore(services, stores) {
     async retrySave(preset) {
       const isStored = await library.getState().retryStorage();
       if (isStored) {
-        set({ dialog: null });
+        get().closeDialog();
         showNotice({ message: `Saved “${preset.name}”`, tone: 'info' });
       }
     },
 
     async renamePreset(preset, name) {
-      set({ dialog: null });
+      get().closeDialog();
       const result = await library.getState().renamePreset(preset.id, name);
       reportResult(result, (renamedPreset) => ({ message: `Renamed to “${renamedPreset.name}”` }));
     },
 
     duplicatePreset(preset) {
-      set({ dialog: null });
+      get().closeDialog();
       return entitlement.getState().requireUnlock(() => duplicatePreset(preset));
     },
 
     async deletePreset({ id }) {
-      set({ dialog: null });
+      get().closeDialog();
       const result = await library.getState().deletePreset(id);
       // Undo is offered after a failed write too, because a later write stores the deletion.
       reportResult({ ...result, isStored: true }, (preset) => ({
@@ -109,7 +112,7 @@ export function createPresetActionsStore(services, stores) {
     },
 
     exportPreset(preset) {
-      set({ dialog: null });
+      get().closeDialog();
       return exportPresets(preset.name, [preset]);
     },
 

@@ -59,8 +59,9 @@ function createRecordList(options) {
  * The library's persistence in key-value storage. `services.presetRepository` can replace it with
  * any object that has these methods, which never reject and are never called concurrently:
  * - `load()` resolves to `{ library, isComplete, invalidCount }`;
- * - `store(library, changes)` resolves to whether it succeeded. `changes` is a library of only the
- *   records that are not stored yet, for a repository that stores each record separately;
+ * - `store(library, changes, storedLibrary)` resolves to whether it succeeded. For a repository that
+ *   stores each record separately, `storedLibrary` is what was last loaded or stored, and `changes`
+ *   is a library of only the records that differ from it;
  * - `subscribe(listener)`, optional, reports that another writer changed the stored library.
  */
 export function createPresetRepository(storage, notice) {

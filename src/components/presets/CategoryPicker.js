@@ -1,6 +1,8 @@
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { SPACING } from '../../constants/theme.js';
+import { ALL_CATEGORY } from '../../domain/presetBrowser.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import Card from '../ui/Card.js';
 import CategoryButton from './CategoryButton.js';
@@ -8,8 +10,18 @@ import CategoryButton from './CategoryButton.js';
 /** A row of chips above the list in portrait, and a sidebar beside it on wide layouts. */
 export default function CategoryPicker({ presetsByCategory, selectedCategory, onSelect }) {
   const { isWide } = useLayout();
+  const scrollViewRef = useRef(null);
+
+  // A search selects the first category, which may be scrolled out of view.
+  useEffect(() => {
+    if (selectedCategory === ALL_CATEGORY) {
+      scrollViewRef.current.scrollTo({ x: 0, y: 0, animated: false });
+    }
+  }, [selectedCategory]);
+
   const scrollView = (
     <ScrollView
+      ref={scrollViewRef}
       accessibilityRole="radiogroup"
       accessibilityLabel="Group"
       horizontal={!isWide}

@@ -38,7 +38,7 @@ function getContent({ status, fileName, reason, message, presets, isStored }) {
     title: `Imported ${formatCount(presets.length, 'preset')}`,
     icon: Check,
     tone: 'signal',
-    message: `${subject} in your User group, ready to play.`,
+    message: `${subject} now in your User group.`,
   };
 }
 

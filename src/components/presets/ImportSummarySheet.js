@@ -65,8 +65,10 @@ export default function ImportSummarySheet({ currentImport }) {
         </>
       }
     >
-      <View style={styles.summaryRow}>
-        <AppText tone="muted">{summarizeImport(plan)}</AppText>
+      <View style={[styles.summary, isWide && styles.wideSummary]}>
+        <AppText tone="muted" style={styles.summaryText}>
+          {summarizeImport(plan)}
+        </AppText>
         {choiceEntries.length > 1 && (
           <View style={styles.applyToAll}>
             <AppText variant="label">Apply to all</AppText>
@@ -110,13 +112,9 @@ export default function ImportSummarySheet({ currentImport }) {
 }
 
 const styles = StyleSheet.create({
-  summaryRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-  },
+  summary: { gap: SPACING.sm },
+  wideSummary: { flexDirection: 'row', alignItems: 'center' },
+  summaryText: { flexShrink: 1 },
   applyToAll: {
     marginLeft: 'auto',
     flexDirection: 'row',

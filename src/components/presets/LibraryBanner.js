@@ -37,7 +37,7 @@ export default function LibraryBanner() {
       <AppText variant="caption" tone="text" style={styles.message}>
         {message}
       </AppText>
-      {canRetry && <Button label="Retry" onPress={retryStorage} />}
+      {canRetry && <Button label="Retry" variant="primary" onPress={retryStorage} />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { REFUSAL_MESSAGES } from '../../domain/libraryMessages.js';
 import { getNameError, isNameInUse, normalizeName } from '../../domain/presetName.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
+import { useNameDraft } from '../../hooks/useNameDraft.js';
 import { useStores } from '../../hooks/useStores.js';
 import Button from '../ui/Button.js';
 import Sheet from '../ui/Sheet.js';
@@ -10,7 +10,7 @@ import PresetNameField from './PresetNameField.js';
 export default function RenameSheet({ preset }) {
   const { closeDialog, renamePreset } = useStores().presetActions.getState();
   const userPresets = useAppStore('library', (state) => state.userPresets);
-  const [text, setText] = useState(preset.name);
+  const { text, setText, dismissSheet } = useNameDraft(`rename:${preset.id}`, preset.name);
 
   const name = normalizeName(text);
   const isInUse = isNameInUse(userPresets, name, preset.id);
@@ -27,7 +27,7 @@ export default function RenameSheet({ preset }) {
   return (
     <Sheet
       title="Rename sound"
-      onClose={closeDialog}
+      onClose={dismissSheet}
       footer={
         <>
           <Button label="Cancel" isLarge onPress={closeDialog} />

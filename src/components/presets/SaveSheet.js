@@ -5,6 +5,7 @@ import { REFUSAL_MESSAGES } from '../../domain/libraryMessages.js';
 import { getNoteName } from '../../domain/noteNames.js';
 import { findPresetByName, getNameError, normalizeName } from '../../domain/presetName.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
+import { useNameDraft } from '../../hooks/useNameDraft.js';
 import { useStores } from '../../hooks/useStores.js';
 import Button from '../ui/Button.js';
 import Sheet from '../ui/Sheet.js';
@@ -16,7 +17,8 @@ export default function SaveSheet() {
   const loadedPreset = useAppStore('patch', (state) => state.preset);
   const lowNote = useAppStore('keyboard', (state) => state.lowNote);
   const userPresets = useAppStore('library', (state) => state.userPresets);
-  const [text, setText] = useState(loadedPreset.isFactory ? '' : loadedPreset.name);
+  const initialText = loadedPreset.isFactory ? '' : loadedPreset.name;
+  const { text, setText, dismissSheet } = useNameDraft(`save:${loadedPreset.id}`, initialText);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -39,7 +41,7 @@ export default function SaveSheet() {
 
   function getHint() {
     if (existingPreset) {
-      return `Saving overwrites “${existingPreset.name}”. Change the name to keep both.`;
+      return `This overwrites “${existingPreset.name}”. Use another name to keep both.`;
     }
     if (loadedPreset.isFactory && name === '') {
       return `“${loadedPreset.name}” is a factory sound, so yours needs a new name.`;
@@ -75,7 +77,7 @@ export default function SaveSheet() {
   return (
     <Sheet
       title="Save sound"
-      onClose={closeDialog}
+      onClose={dismissSheet}
       footer={
         <>
           <Button label="Cancel" isLarge onPress={closeDialog} />
