@@ -7,10 +7,11 @@ export const KNOB_TEXT_LINE_HEIGHT = 18;
 const MAX_KNOBS_PER_ROW = 5;
 const MIN_DIAL_SIZE = 36;
 const MAX_DIAL_SIZE = 88;
+const MAX_DIAL_CELL_RATIO = 0.76;
 const NARROW_CELL_WIDTH = 72;
 
 const SIDE_BY_SIDE_MIN_WIDTH = 500;
-const SELECTOR_ABOVE_KNOBS_MIN_HEIGHT = 136;
+const SELECTOR_ABOVE_KNOBS_MIN_HEIGHT = 122;
 const TWO_KNOB_ROWS_MIN_HEIGHT = 280;
 
 /** Returns the flex direction in which a panel has room for three sections at once, or null. */
@@ -42,7 +43,7 @@ function getMaxDialSize(arrangement, height) {
   return {
     stacked: height * 0.14,
     short: rowHeight,
-    sideBySide: rowHeight - CONTROL_HEIGHT - SPACING.md,
+    sideBySide: rowHeight - CONTROL_HEIGHT - SPACING.sm,
     tall: height * 0.22,
   }[arrangement];
 }
@@ -64,7 +65,7 @@ export function getSectionLayout({ width, height }) {
   }[arrangement];
   const knobsPerRow = arrangement === 'tall' ? 3 : MAX_KNOBS_PER_ROW;
   const cellWidth = (cardWidth - 2 * SPACING.sm) / knobsPerRow;
-  const dialSize = Math.min(cellWidth - SPACING.md, getMaxDialSize(arrangement, height));
+  const dialSize = Math.min(cellWidth * MAX_DIAL_CELL_RATIO, getMaxDialSize(arrangement, height));
   return {
     arrangement,
     cardWidth,

@@ -4,28 +4,27 @@ import { getNoteName } from './noteNames.js';
 import { fromEngineValue, toNormalizedValue } from './parameterValue.js';
 
 const MINUS_SIGN = '−';
-const SIGNIFICANT_DIGIT_COUNT = 3;
 
 /**
  * `symbol` follows the number, which is the value times `scale`. From 1,000 the number is shown in
- * thousands, with `kiloSymbol`. Without `decimalCount` it has three significant digits, limited by
- * `maxDecimalCount`. `suffixes` holds the factor that converts each typed suffix to the row's unit.
+ * thousands, with `kiloSymbol`. Without `decimalCount` it has `significantDigitCount`
+ * digits, or all its integer digits. `suffixes` holds the factor that converts each typed suffix to the row's unit.
  */
 const UNITS = {
   ratio: { symbol: '%', scale: 100, decimalCount: 0, suffixes: { '': 0.01, '%': 0.01 } },
   Hz: {
     symbol: ' Hz',
     kiloSymbol: ' kHz',
-    maxDecimalCount: 2,
+    significantDigitCount: 3,
     suffixes: { '': 1, hz: 1, k: 1000, khz: 1000 },
   },
   ms: {
     symbol: ' ms',
     kiloSymbol: ' s',
-    maxDecimalCount: 1,
+    significantDigitCount: 2,
     suffixes: { '': 1, ms: 1, s: 1000, sec: 1000, k: 1000 },
   },
-  s: { symbol: ' s', maxDecimalCount: 2, suffixes: { '': 1, s: 1, sec: 1, ms: 0.001 } },
+  s: { symbol: ' s', significantDigitCount: 3, suffixes: { '': 1, s: 1, sec: 1, ms: 0.001 } },
   dB: { symbol: ' dB', decimalCount: 1, suffixes: { '': 1, db: 1 } },
   semitones: { symbol: ' st', decimalCount: 1, suffixes: { '': 1, st: 1, semitones: 1 } },
   cents: { symbol: ' ct', decimalCount: 0, suffixes: { '': 1, c: 1, ct: 1, cents: 1 } },
@@ -37,18 +36,18 @@ const PLAIN_NUMBER_SUFFIXES = { '': 1 };
 
 const NUMBER_PATTERN = /^([+-]?(?:\d+\.?\d*|\.\d+))(.*)$/;
 
-function getDecimalCount(magnitude, maxDecimalCount) {
-  const integerDigitCount = Math.floor(Number(magnitude.toPrecision(3))).toString().length;
-  return Math.max(0, Math.min(maxDecimalCount, SIGNIFICANT_DIGIT_COUNT - integerDigitCount));
+function getDecimalCount(magnitude, significantDigitCount) {
+  const integerDigitCount = String(Math.floor(magnitude.toPrecision(significantDigitCount))).length;
+  return Math.max(0, significantDigitCount - integerDigitCount);
 }
 
 function formatMagnitude(unit, magnitude, extraDigitCount) {
-  const { symbol, kiloSymbol, decimalCount, maxDecimalCount } = unit;
+  const { symbol, kiloSymbol, decimalCount, significantDigitCount } = unit;
   if (kiloSymbol && Math.round(magnitude) >= 1000) {
-    const kiloUnit = { symbol: kiloSymbol, maxDecimalCount: 2 };
+    const kiloUnit = { symbol: kiloSymbol, significantDigitCount: 3 };
     return formatMagnitude(kiloUnit, magnitude / 1000, extraDigitCount);
   }
-  const digitCount = decimalCount ?? getDecimalCount(magnitude, maxDecimalCount);
+  const digitCount = decimalCount ?? getDecimalCount(magnitude, significantDigitCount);
   return `${magnitude.toFixed(digitCount + extraDigitCount)}${symbol}`;
 }
 

@@ -23,11 +23,12 @@ export default function HistoryActions() {
     <View style={styles.actions}>
       <IconButton icon={Undo2} label="Undo" tone="text" isDisabled={!canUndo} onPress={undo} />
       <IconButton icon={Redo2} label="Redo" tone="text" isDisabled={!canRedo} onPress={redo} />
-      <Button label="Save" variant="primary" onPress={handleSave} />
+      <Button label="Save" variant="primary" onPress={handleSave} style={styles.save} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+  save: { marginLeft: SPACING.xs, paddingHorizontal: 10 },
 });

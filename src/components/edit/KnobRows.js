@@ -5,14 +5,29 @@ import ParameterKnob from '../knob/ParameterKnob.js';
 import ParameterToggle from './ParameterToggle.js';
 
 /** Lays out the controls of `paths` in even rows. `togglePath` is drawn as a button, not a knob. */
-export default function KnobRows({ paths, togglePath, tone, knobsPerRow, dialSize, isNarrow }) {
+export default function KnobRows({
+  paths,
+  labelsByPath,
+  togglePath,
+  tone,
+  knobsPerRow,
+  dialSize,
+  isNarrow,
+}) {
   const renderControl = (path) =>
     path === togglePath ? (
       <View key={path} style={styles.toggleCell}>
         <ParameterToggle path={path} />
       </View>
     ) : (
-      <ParameterKnob key={path} path={path} tone={tone} size={dialSize} isNarrow={isNarrow} />
+      <ParameterKnob
+        key={path}
+        path={path}
+        label={labelsByPath?.[path]}
+        tone={tone}
+        size={dialSize}
+        isNarrow={isNarrow}
+      />
     );
 
   return (

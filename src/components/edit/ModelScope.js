@@ -5,22 +5,26 @@ import { useParameterValue } from '../../hooks/useParameter.js';
 import Scope from '../Scope.js';
 import AppText from '../ui/AppText.js';
 
+// In a lower display the description would cover the waveform.
+const DESCRIPTION_MIN_HEIGHT = 130;
+
 /** The live waveform, captioned with what the active model is. */
 export default function ModelScope() {
-  const { description } = MODELS_BY_NAME[useParameterValue('model')];
-  return (
-    <Scope>
+  const { name, description } = MODELS_BY_NAME[useParameterValue('model')];
+  const renderDescription = ({ height }) =>
+    height >= DESCRIPTION_MIN_HEIGHT && (
       <AppText variant="caption" maxFontSizeMultiplier={1.2} style={styles.description}>
         {description}
       </AppText>
-    </Scope>
-  );
+    );
+  return <Scope title={name} renderOverlay={renderDescription} />;
 }
 
 const styles = StyleSheet.create({
   description: {
     position: 'absolute',
-    top: 6,
+    top: 'auto',
+    bottom: 6,
     left: SPACING.md,
     right: SPACING.md,
     lineHeight: 16,

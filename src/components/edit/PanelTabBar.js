@@ -5,7 +5,7 @@ import SegmentedControl from '../ui/SegmentedControl.js';
 import VariationActions from './VariationActions.js';
 
 export default function PanelTabBar({ state, navigation }) {
-  const { gap, isWide } = useLayout();
+  const { gap, isWide, isTablet } = useLayout();
   return (
     <View style={[styles.bar, { marginBottom: gap }]}>
       <SegmentedControl
@@ -15,7 +15,7 @@ export default function PanelTabBar({ state, navigation }) {
         value={state.routeNames[state.index]}
         onChange={(name) => navigation.navigate(name)}
         isStretched
-        style={styles.tabs}
+        style={[styles.tabs, isTablet && styles.tabletTabs]}
       />
       {isWide && <VariationActions />}
     </View>
@@ -24,5 +24,6 @@ export default function PanelTabBar({ state, navigation }) {
 
 const styles = StyleSheet.create({
   bar: { height: CONTROL_HEIGHT, flexDirection: 'row', gap: SPACING.sm },
-  tabs: { flex: 1, maxWidth: 620 },
+  tabs: { flex: 1 },
+  tabletTabs: { maxWidth: 560 },
 });

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { MODEL_KNOB_PATHS, TONE_KNOB_PATHS, VOICE_KNOB_PATHS } from '../../domain/editControls.js';
+import { getKnobParameter } from '../../domain/knob.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { usePanelLayout } from '../../hooks/usePanelLayout.js';
+import { useParameterValue } from '../../hooks/useParameter.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
 import KnobRows from './KnobRows.js';
@@ -15,6 +17,10 @@ const SHARED_KNOB_PATHS = [...TONE_KNOB_PATHS, ...VOICE_KNOB_PATHS];
 export default function SourceOverview() {
   const { gap } = useLayout();
   const { sectionDirection } = usePanelLayout();
+  const modelName = useParameterValue('model');
+  const labelsByPath = Object.fromEntries(
+    MODEL_KNOB_PATHS.map((path) => [path, getKnobParameter(path, modelName).name])
+  );
   const isRow = sectionDirection === 'row';
 
   return (
@@ -27,7 +33,13 @@ export default function SourceOverview() {
         <Card style={[styles.card, styles.scopeCard]}>
           <ModelScope />
           <View style={styles.modelKnobs}>
-            <KnobRows paths={MODEL_KNOB_PATHS} tone="accent" knobsPerRow={2} dialSize={92} />
+            <KnobRows
+              paths={MODEL_KNOB_PATHS}
+              labelsByPath={labelsByPath}
+              tone="accent"
+              knobsPerRow={2}
+              dialSize={92}
+            />
           </View>
         </Card>
         <Card style={styles.sharedKnobCard}>
@@ -48,6 +60,6 @@ const styles = StyleSheet.create({
   card: { padding: SPACING.md, gap: SPACING.sm },
   sideModelCard: { width: '41%' },
   scopeCard: { flex: 1, flexDirection: 'row' },
-  modelKnobs: { width: 224 },
+  modelKnobs: { width: 264 },
   sharedKnobCard: { paddingVertical: SPACING.md, paddingHorizontal: SPACING.xs },
 });

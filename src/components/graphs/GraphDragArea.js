@@ -1,20 +1,39 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStores } from '../../hooks/useStores.js';
 import { createGraphDrag } from './createGraphDrag.js';
+
+const DRAG_THRESHOLD = 2;
 
 /** Covers a graph, and moves the handle nearest to a touch along with the finger. */
 export default function GraphDragArea({ handles, area, onActiveChange }) {
   const { patch } = useStores();
-  const [drag] = useState(() => createGraphDrag(patch, handles[0].xAxis.path, onActiveChange));
+  const gestureId = `${handles[0].xAxis.path} graph`;
+  const drag = useMemo(
+    () => createGraphDrag(patch, gestureId, onActiveChange),
+    [patch, gestureId, onActiveChange]
+  );
+  const gesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .withTestId(gestureId)
+        .runOnJS(true)
+        .minDistance(DRAG_THRESHOLD)
+        .maxPointers(1)
+        .onBegin(drag.handleTouchDown)
+        .onStart(drag.handleStart)
+        .onUpdate(drag.handleMove)
+        .onEnd(drag.handleEnd),
+    [drag, gestureId]
+  );
 
   useEffect(() => drag.setGeometry({ handles, area }), [drag, handles, area]);
   // A graph that disappears during a drag never receives the end of its gesture.
-  useEffect(() => drag.endGesture, [drag]);
+  useEffect(() => drag.handleEnd, [drag]);
 
   return (
-    <GestureDetector gesture={drag.gesture}>
+    <GestureDetector gesture={gesture}>
       <View collapsable={false} style={StyleSheet.absoluteFill} />
     </GestureDetector>
   );

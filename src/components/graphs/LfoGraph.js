@@ -4,7 +4,7 @@ import { useAudiblePatchFields } from '../../hooks/useParameter.js';
 import { selectActiveTempo } from '../../stores/performanceStore.js';
 import Graph from './Graph.js';
 
-const FIELDS = ['lfoShape', 'lfoSync', 'lfoRateHz', 'lfoDivision', 'lfoDepth'];
+const FIELDS = ['lfoShape', 'lfoSync', 'lfoRateHz', 'lfoDivision', 'lfoDepth', 'lfoTarget'];
 
 export default function LfoGraph() {
   const lfo = useAudiblePatchFields(FIELDS);

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import {
   getAdjacentValue,
   getKnobParameter,
@@ -27,9 +27,15 @@ function getMidiStatus({ mappings, softTakeoverPaths }, path) {
 
 /**
  * The knob of one row of the parameter table. `tone` is a colour token, `size` is the dial's
- * diameter, and `isNarrow` selects smaller text.
+ * diameter, `label` replaces the row's own, and `isNarrow` selects smaller text.
  */
-export default function ParameterKnob({ path, tone = 'accent', size = 52, isNarrow = false }) {
+export default function ParameterKnob({
+  path,
+  label,
+  tone = 'accent',
+  size = 52,
+  isNarrow = false,
+}) {
   const modelName = useAudiblePatch((patch) =>
     MODEL_DEPENDENT_PATHS.includes(path) ? patch.model : null
   );
@@ -41,6 +47,7 @@ export default function ParameterKnob({ path, tone = 'accent', size = 52, isNarr
   const playTick = useHaptics();
   const [dragMode, setDragMode] = useState(null);
   const [isEnteringValue, setIsEnteringValue] = useState(false);
+  const openValueEntry = useCallback(() => setIsEnteringValue(true), []);
 
   const gesture = useMemo(
     () =>
@@ -66,7 +73,7 @@ export default function ParameterKnob({ path, tone = 'accent', size = 52, isNarr
   return (
     <>
       <Knob
-        label={parameter.label}
+        label={label ?? parameter.label}
         name={parameter.name}
         valueText={formatParameterValue(parameter, value, dragMode === 'fine')}
         position={toNormalizedValue(parameter, value)}
@@ -78,7 +85,7 @@ export default function ParameterKnob({ path, tone = 'accent', size = 52, isNarr
         midiStatus={midiStatus}
         gesture={gesture}
         onAccessibilityAction={(actionName) => accessibilityActions[actionName]()}
-        onPressValue={() => setIsEnteringValue(true)}
+        onPressValue={openValueEntry}
       />
       {isEnteringValue && (
         <ValueEntrySheet

@@ -8,21 +8,29 @@ const DRAG_THRESHOLD = 4;
 // The translation of a pan omits the travel before activation; absolute coordinates include it.
 const getTouchPoint = (event) => ({ x: event.absoluteX, y: event.absoluteY });
 
-function createDragGesture({ control, playTick, setDragMode }) {
+/**
+ * These share mutable variables, so they must be defined apart from the gesture: Babel turns a
+ * gesture's inline callbacks into worklets, which capture variables by value.
+ */
+function createKnobHandlers({ control, playTick, setDragMode, onLongPress }) {
   let touchDownPoint;
   let drag;
 
-  function handleMove(event) {
+  function moveKnob(position) {
+    const parameter = control.getParameter();
+    const previousValue = control.getValue();
+    const value = getKnobValue(parameter, position);
+    control.setValue(value);
+    if (hasReachedDetent(parameter, previousValue, value)) {
+      playTick();
+    }
+  }
+
+  function handleDragMove(event) {
     const previousDrag = drag;
     drag = moveKnobDrag(drag, getTouchPoint(event));
     if (drag.position !== previousDrag.position) {
-      const parameter = control.getParameter();
-      const previousValue = control.getValue();
-      const value = getKnobValue(parameter, drag.position);
-      control.setValue(value);
-      if (hasReachedDetent(parameter, previousValue, value)) {
-        playTick();
-      }
+      moveKnob(drag.position);
     }
     if (drag.isFine !== previousDrag.isFine) {
       playTick();
@@ -30,47 +38,57 @@ function createDragGesture({ control, playTick, setDragMode }) {
     setDragMode(drag.isFine ? 'fine' : 'coarse');
   }
 
-  return Gesture.Pan()
-    .withTestId(`${control.path} drag`)
-    .runOnJS(true)
-    .minDistance(DRAG_THRESHOLD)
-    .maxPointers(1)
-    .onBegin((event) => {
+  return {
+    handleTouchDown(event) {
       touchDownPoint = getTouchPoint(event);
-    })
-    .onStart((event) => {
+    },
+    handleDragStart(event) {
       control.beginGesture?.();
       const position = toNormalizedValue(control.getParameter(), control.getValue());
       drag = startKnobDrag(position, touchDownPoint);
-      handleMove(event);
-    })
-    .onUpdate(handleMove)
-    .onEnd(() => {
+      handleDragMove(event);
+    },
+    handleDragMove,
+    handleDragEnd() {
       control.endGesture?.();
       setDragMode(null);
-    });
+    },
+    handleLongPress() {
+      playTick();
+      onLongPress();
+    },
+    handleDoubleTap() {
+      control.resetValue();
+      playTick();
+    },
+  };
 }
 
 /**
- * Returns the drag, long press and double tap of one knob. `control` comes from
- * `useParameterControl`. `setDragMode` receives 'coarse', 'fine', or null when the drag ends.
+ * Returns the drag, long press and double tap of one knob. `options.control` comes from
+ * `useParameterControl`. `options.setDragMode` receives 'coarse', 'fine', or null after a drag.
  */
-export function createKnobGesture({ control, playTick, setDragMode, onLongPress }) {
-  const longPress = Gesture.LongPress()
-    .withTestId(`${control.path} long press`)
-    .runOnJS(true)
-    .onStart(() => {
-      playTick();
-      onLongPress();
-    });
-  const doubleTap = Gesture.Tap()
-    .withTestId(`${control.path} double tap`)
-    .runOnJS(true)
-    .numberOfTaps(2)
-    .onStart(() => {
-      control.resetValue();
-      playTick();
-    });
-  const drag = createDragGesture({ control, playTick, setDragMode });
-  return Gesture.Race(drag, longPress, doubleTap);
+export function createKnobGesture(options) {
+  const { path } = options.control;
+  const handlers = createKnobHandlers(options);
+  return Gesture.Race(
+    Gesture.Pan()
+      .withTestId(`${path} drag`)
+      .runOnJS(true)
+      .minDistance(DRAG_THRESHOLD)
+      .maxPointers(1)
+      .onBegin(handlers.handleTouchDown)
+      .onStart(handlers.handleDragStart)
+      .onUpdate(handlers.handleDragMove)
+      .onEnd(handlers.handleDragEnd),
+    Gesture.LongPress()
+      .withTestId(`${path} long press`)
+      .runOnJS(true)
+      .onStart(handlers.handleLongPress),
+    Gesture.Tap()
+      .withTestId(`${path} double tap`)
+      .runOnJS(true)
+      .numberOfTaps(2)
+      .onStart(handlers.handleDoubleTap)
+  );
 }

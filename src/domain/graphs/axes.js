@@ -13,7 +13,7 @@ const MIN_FREQUENCY_HZ = 14;
 const MAX_FREQUENCY_HZ = 28500;
 const FREQUENCY_RATIO = MAX_FREQUENCY_HZ / MIN_FREQUENCY_HZ;
 
-const MAX_TIME_TICK_COUNT = 4;
+const MAX_TIME_TICK_COUNT = 5;
 // A tick beyond this has no room for its label.
 const MAX_TICK_X = 0.86;
 

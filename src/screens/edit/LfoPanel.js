@@ -1,7 +1,9 @@
+import { StyleSheet, View } from 'react-native';
 import EditSection from '../../components/edit/EditSection.js';
 import ParameterSegments from '../../components/edit/ParameterSegments.js';
 import Glyph from '../../components/graphs/Glyph.js';
 import LfoGraph from '../../components/graphs/LfoGraph.js';
+import AppText from '../../components/ui/AppText.js';
 import { LFO_SHAPES, LFO_TARGETS } from '../../constants/parameters.js';
 import { getLfoGlyph } from '../../domain/graphs/glyphs.js';
 import { getKnobParameter } from '../../domain/knob.js';
@@ -23,13 +25,17 @@ export default function LfoPanel() {
   const { stepNames } = getKnobParameter('lfoTarget', useParameterValue('model'));
   const targetOptions = LFO_TARGETS.map((value, index) => ({ value, label: stepNames[index] }));
   const paths = ['lfoSync', isSynced ? 'lfoDivision' : 'lfoRateHz', 'lfoDepth'];
+  const targetSelector = (
+    <View style={styles.target}>
+      <AppText variant="label">Target</AppText>
+      <ParameterSegments path="lfoTarget" options={targetOptions} />
+    </View>
+  );
 
   return (
     <EditSection
       selector={<ParameterSegments path="lfoShape" options={SHAPE_OPTIONS} />}
-      secondSelector={
-        hasRoomForTwoRows && <ParameterSegments path="lfoTarget" options={targetOptions} />
-      }
+      secondSelector={hasRoomForTwoRows && targetSelector}
       graph={<LfoGraph />}
       paths={hasRoomForTwoRows ? paths : [...paths, 'lfoTarget']}
       togglePath="lfoSync"
@@ -37,3 +43,7 @@ export default function LfoPanel() {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  target: { gap: 2 },
+});
