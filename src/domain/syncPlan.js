@@ -14,12 +14,10 @@ import {
   getNewestRecord,
   getPatchHash,
   getVersion,
+  isPreset,
+  isSameVersion,
   toLibrary,
 } from './syncRecord.js';
-
-function isPreset(record) {
-  return record !== undefined && !isTombstone(record);
-}
 
 /** Returns an entry for each id: its `localRecord`, its `files`, and the `winner` among them. */
 function createEntries(library, directoryFiles) {
@@ -94,9 +92,7 @@ function advanceBaseline(baseline, entries) {
   for (const { id, files, winner } of entries) {
     if (isTombstone(winner)) {
       delete nextBaseline[id];
-    } else if (
-      files.some(({ record }) => isPreset(record) && getVersion(record) === getVersion(winner))
-    ) {
+    } else if (files.some(({ record }) => isSameVersion(record, winner))) {
       nextBaseline[id] = getVersion(winner);
     }
   }

@@ -33,6 +33,15 @@ export function getVersion(preset) {
   return `${preset.updatedAt} ${getPatchHash(preset.patch)}`;
 }
 
+export function isPreset(record) {
+  return record !== undefined && !isTombstone(record);
+}
+
+/** True if both records are presets and the same edit. Either may be undefined. */
+export function isSameVersion(first, second) {
+  return isPreset(first) && isPreset(second) && getVersion(first) === getVersion(second);
+}
+
 /** Returns a key that is equal for records with the same content. */
 export function getContentKey(record) {
   return isTombstone(record)
@@ -65,7 +74,7 @@ export function getNewestRecord(records) {
 
 export function toLibrary(records) {
   return {
-    presets: records.filter((record) => !isTombstone(record)),
+    presets: records.filter(isPreset),
     tombstones: records.filter(isTombstone),
   };
 }

@@ -16,19 +16,14 @@ import TuningSheet from '../components/settings/TuningSheet.js';
 import { SPACING } from '../constants/theme.js';
 import { useLayout } from '../hooks/useLayout.js';
 
-const MIN_COLUMN_WIDTH = 330;
+const TWO_COLUMN_MIN_WIDTH = 660;
 
 const APP_SECTIONS = [AppearanceSection, PlayingSection, SyncSection];
 const MIDI_SECTIONS = [MidiSection, BluetoothSection, MappingsSection];
-
-// The sections of each column, for one, two and three columns.
-const COLUMN_LAYOUTS = [
-  [[...APP_SECTIONS, ...MIDI_SECTIONS, PurchaseSection, AboutSection]],
-  [
-    [...APP_SECTIONS, PurchaseSection],
-    [...MIDI_SECTIONS, AboutSection],
-  ],
-  [APP_SECTIONS, MIDI_SECTIONS, [PurchaseSection, AboutSection]],
+const ONE_COLUMN = [[...APP_SECTIONS, ...MIDI_SECTIONS, PurchaseSection, AboutSection]];
+const TWO_COLUMNS = [
+  [...APP_SECTIONS, PurchaseSection],
+  [...MIDI_SECTIONS, AboutSection],
 ];
 
 const SHEETS = {
@@ -41,9 +36,7 @@ const SHEETS = {
 export default function SettingsScreen() {
   const { width, gap, gutter } = useLayout();
   const [sheetName, setSheetName] = useState(null);
-  const columns =
-    COLUMN_LAYOUTS.findLast(({ length }) => length * MIN_COLUMN_WIDTH <= width) ??
-    COLUMN_LAYOUTS[0];
+  const columns = width >= TWO_COLUMN_MIN_WIDTH ? TWO_COLUMNS : ONE_COLUMN;
   const OpenSheet = SHEETS[sheetName];
 
   return (

@@ -1,6 +1,6 @@
-import { EMPTY_LIBRARY, getRecords, indexById, isTombstone } from '../domain/presetLibrary.js';
+import { EMPTY_LIBRARY, getRecords, indexById } from '../domain/presetLibrary.js';
 import { groupFilesById, planFileChange } from '../domain/recordFile.js';
-import { getNewestRecord, getVersion, toLibrary } from '../domain/syncRecord.js';
+import { getNewestRecord, isSameVersion, toLibrary } from '../domain/syncRecord.js';
 import { createRecordDirectory } from './recordDirectory.js';
 
 /**
@@ -10,22 +10,12 @@ import { createRecordDirectory } from './recordDirectory.js';
 export function createDirectoryPresetRepository(services) {
   const { syncDirectory } = services;
   const directory = createRecordDirectory(services, syncDirectory.getSharedDirectoryUri());
-  // The record of each id that this repository last loaded or stored.
-  let knownRecords = new Map();
 
   /** An edit that another writer stored meanwhile keeps its file, and sync resolves the conflict. */
-  function canReplace({ record }) {
-    const knownRecord = knownRecords.get(record.id);
-    if (!knownRecord || isTombstone(knownRecord) || isTombstone(record)) {
-      return false;
-    }
-    return getVersion(record) === getVersion(knownRecord);
-  }
-
-  async function storeRecord(record, files) {
-    const { targetFile, obsoleteFiles } = planFileChange(record, files.filter(canReplace));
+  async function storeRecord(record, previousRecord, files) {
+    const supersededFiles = files.filter((file) => isSameVersion(file.record, previousRecord));
+    const { targetFile, obsoleteFiles } = planFileChange(record, supersededFiles);
     await directory.writeRecord(record, targetFile);
-    knownRecords.set(record.id, record);
     for (const file of obsoleteFiles) {
       await directory.deleteFile(file);
     }
@@ -42,7 +32,6 @@ export function createDirectoryPresetRepository(services) {
       const records = [...groupFilesById(snapshot.files).values()].map((files) =>
         getNewestRecord(files.map(({ record }) => record))
       );
-      knownRecords = indexById(records);
       return {
         library: toLibrary(records),
         isComplete: !snapshot.hasReadFailure,
@@ -50,11 +39,16 @@ export function createDirectoryPresetRepository(services) {
       };
     },
 
-    async store(_library, changes) {
+    /** An automatic rename is not written: the app makes the same one. */
+    async store(_library, changes, storedLibrary) {
+      const previousRecords = indexById(getRecords(storedLibrary));
       try {
         const filesById = groupFilesById((await directory.scan()).files);
         for (const record of getRecords(changes)) {
-          await storeRecord(record, filesById.get(record.id) ?? []);
+          const previousRecord = previousRecords.get(record.id);
+          if (!isSameVersion(record, previousRecord)) {
+            await storeRecord(record, previousRecord, filesById.get(record.id) ?? []);
+          }
         }
         return true;
       } catch {

@@ -1,4 +1,3 @@
-import { isTombstone } from '../domain/presetLibrary.js';
 import {
   getRecordFileName,
   hasRecordFileName,
@@ -6,7 +5,7 @@ import {
   parseRecordFile,
   serializeRecordFile,
 } from '../domain/recordFile.js';
-import { getContentKey } from '../domain/syncRecord.js';
+import { getContentKey, isPreset } from '../domain/syncRecord.js';
 import { createTimeSlicer } from './timeSlices.js';
 
 /** The coarsest modification time that a file system keeps (FAT). */
@@ -136,7 +135,7 @@ export function createRecordDirectory({ syncDirectory, getCurrentTime }, uri) {
     getFileIndex() {
       return Object.fromEntries(
         [...readsBySignature]
-          .filter(([, { record, isReusable }]) => isReusable && record && !isTombstone(record))
+          .filter(([, { record, isReusable }]) => isReusable && isPreset(record))
           .map(([signature, { record }]) => [signature, getContentKey(record)])
       );
     },

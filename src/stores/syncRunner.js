@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { getRecords, isTombstone } from '../domain/presetLibrary.js';
+import { getRecords } from '../domain/presetLibrary.js';
 import { planSync } from '../domain/syncPlan.js';
-import { getPatchHash, getVersion } from '../domain/syncRecord.js';
+import { getPatchHash, getVersion, isPreset } from '../domain/syncRecord.js';
 import { createRecordDirectory, StaleFileError } from './recordDirectory.js';
 import { createStoredValue } from './storedValue.js';
 import { createTimeSlicer } from './timeSlices.js';
@@ -38,7 +38,7 @@ export function createSyncRunner(services, { library, notice }, { storageKey, ge
   /** Planning is synchronous, so its costly part is done here, in slices, and cached. */
   async function hashPatches(records) {
     const yieldIfDue = createTimeSlicer();
-    for (const record of records.filter((candidate) => !isTombstone(candidate))) {
+    for (const record of records.filter(isPreset)) {
       getPatchHash(record.patch);
       await yieldIfDue();
     }
@@ -75,7 +75,7 @@ export function createSyncRunner(services, { library, notice }, { storageKey, ge
   async function applyFileChange({ record, targetFile, needsWrite, obsoleteFiles }) {
     if (needsWrite) {
       await directory.writeRecord(record, targetFile);
-      if (!isTombstone(record)) {
+      if (isPreset(record)) {
         baseline[record.id] = getVersion(record);
       }
     }

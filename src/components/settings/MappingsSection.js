@@ -24,7 +24,7 @@ export default function MappingsSection({ onOpenSheet }) {
         subtitle={
           hasMappings
             ? 'Long-press a knob to add one.'
-            : 'Long-press any knob, then move a control on your MIDI device.'
+            : 'Long-press any knob, then move a MIDI control.'
         }
       >
         {hasMappings && (

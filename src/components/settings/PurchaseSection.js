@@ -42,7 +42,7 @@ export default function PurchaseSection() {
           tone={message?.tone ?? 'muted'}
           isBusy={isBusy}
           title="Bought it before?"
-          subtitle={message?.text ?? 'One purchase covers iPhone, iPad and Mac.'}
+          subtitle={message?.text ?? 'Covers iPhone, iPad and Mac.'}
           subtitleTone={message?.tone}
         >
           <Button

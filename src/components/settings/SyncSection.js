@@ -23,7 +23,7 @@ export default function SyncSection() {
           subtitle={
             host
               ? 'Open the Siang app to choose a cloud folder and sync.'
-              : 'Pick the same cloud-drive folder on each device.'
+              : 'Use one cloud folder on every device.'
           }
         >
           {!host && (
