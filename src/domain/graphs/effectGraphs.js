@@ -16,6 +16,7 @@ const SEGMENT_COUNT = 240;
 const START_X = 0.05;
 const TEST_TONE_HZ = 220;
 const TREBLE_HZ = 5000;
+const ROOM_NAMES = ['Small room', 'Room', 'Hall', 'Large hall'];
 const TIME_PARAMETER = { unit: 'ms', min: 0 };
 const RATE_PARAMETER = { unit: 'Hz', min: 0 };
 
@@ -96,7 +97,8 @@ function createToneGraph(cycleCount, mix, wetPoints) {
     y: toUnipolar((1 - mix) * getDryValue(x) + mix * y),
   }));
   return {
-    title: `${TEST_TONE_HZ} Hz sine`,
+    title: 'Sine, in and out',
+    detail: formatParameterValue(RATE_PARAMETER, TEST_TONE_HZ),
     curves: [
       { points: sampleCurve((x) => toUnipolar(getDryValue(x)), SEGMENT_COUNT), style: 'reference' },
       { points, style: 'primary', fillY: 0.5 },
@@ -174,7 +176,8 @@ function createTremoloGraph({ mix, params }, tempo) {
 }
 
 /** The inner curve is the treble, which damping shortens. */
-function createReverbGraph({ mix, params: { decayTimeSeconds, dampingCutoffHz, preDelayMs } }) {
+function createReverbGraph({ mix, params }) {
+  const { decayTimeSeconds, roomSize, dampingCutoffHz, preDelayMs } = params;
   const { dryGain, wetGain } = getEqualPowerGains(mix);
   const durationSeconds = 0.25 + 1.4 * decayTimeSeconds ** 0.75;
   const onsetX = START_X + preDelayMs / 1000 / durationSeconds;
@@ -188,6 +191,7 @@ function createReverbGraph({ mix, params: { decayTimeSeconds, dampingCutoffHz, p
   const dryBar = { x: START_X - 0.015, width: 0.015, y: toAmplitudeY(dryGain) };
   return {
     title: 'Tail',
+    detail: ROOM_NAMES[Math.round(roomSize * (ROOM_NAMES.length - 1))],
     curves: [
       { points: getBarPoints([dryBar], 0), style: 'secondary', fillY: 0 },
       createCurve(1 + (TREBLE_HZ / dampingCutoffHz) ** 2, 'secondary'),
@@ -198,7 +202,8 @@ function createReverbGraph({ mix, params: { decayTimeSeconds, dampingCutoffHz, p
 }
 
 /** The reference curves are the two ends of the sweep. */
-function createPhaserGraph({ mix, params: { depthOctaves, centerFrequencyHz, feedbackGain } }) {
+function createPhaserGraph({ mix, params }) {
+  const { rateHz, depthOctaves, centerFrequencyHz, feedbackGain } = params;
   const { dryGain, wetGain } = getEqualPowerGains(mix);
   const toLevelY = (gain) => (toDecibels(gain) + 24) / 36;
   function getGain(frequencyRatio) {
@@ -215,6 +220,7 @@ function createPhaserGraph({ mix, params: { depthOctaves, centerFrequencyHz, fee
   }
   return {
     title: 'Notches',
+    detail: formatParameterValue(RATE_PARAMETER, rateHz),
     curves: [
       { points: getPoints(-depthOctaves / 2), style: 'reference' },
       { points: getPoints(depthOctaves / 2), style: 'reference' },

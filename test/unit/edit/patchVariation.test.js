@@ -5,18 +5,13 @@ import { createPatch, getPatchValue, INIT_PATCH } from '../../../src/domain/patc
 import { createPatchVariation, MAX_VARIATION } from '../../../src/domain/patchVariation.js';
 import { PATCH_SCHEMA } from '../../../src/domain/presetSchema.js';
 import { patchArbitrary } from '../../support/presetArbitraries.js';
+import { createSeededRandom } from '../../support/seededRandom.js';
 
 const SEED = 20270110;
 
-function createRandomSource(seed) {
-  const integers = fc.sample(fc.noBias(fc.nat(9999)), { seed, numRuns: 997 });
-  let callCount = 0;
-  return () => integers[callCount++ % integers.length] / 10000;
-}
-
 /** Calls `check(patch, variation)` for a seeded sample of patches. */
 function checkVariations(check) {
-  const getRandom = createRandomSource(SEED);
+  const getRandom = createSeededRandom(SEED).getFraction;
   fc.assert(
     fc.property(patchArbitrary, (patch) => check(patch, createPatchVariation(patch, getRandom))),
     { seed: SEED, numRuns: 60 }
@@ -75,7 +70,7 @@ test('a variation leaves glide, drive and an instant attack at zero', () => {
 });
 
 test('repeated variations neither close the filter nor make it ring', () => {
-  const getRandom = createRandomSource(SEED);
+  const getRandom = createSeededRandom(SEED).getFraction;
   let patch = { ...INIT_PATCH, resonance: 0.5 };
 
   for (let variationCount = 0; variationCount < 500; variationCount += 1) {
