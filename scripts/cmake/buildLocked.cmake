@@ -13,7 +13,8 @@ function(run_step)
 endfunction()
 
 if(NOT EXISTS "${BUILD_DIRECTORY}/cmake_install.cmake")
-  run_step(${CONFIGURE_COMMAND} -S "${SOURCE_DIRECTORY}" -B "${BUILD_DIRECTORY}")
+  run_step(${CONFIGURE_COMMAND} -S "${SOURCE_DIRECTORY}" -B "${BUILD_DIRECTORY}"
+    -DCMAKE_RULE_MESSAGES=OFF)
 endif()
 run_step("${CMAKE_COMMAND}" --build "${BUILD_DIRECTORY}" --parallel "${JOB_COUNT}")
 

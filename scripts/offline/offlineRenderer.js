@@ -99,7 +99,8 @@ export function createOfflineRenderer({
     renderFrames,
     render: (durationSeconds, events) =>
       renderFrames(Math.round(durationSeconds * sampleRate), events),
-    getMemoryByteCount: () => wasm.memory.buffer.byteLength,
+    /** The end of the C heap, which moves only when allocations outgrow it. */
+    getHeapByteCount: () => wasm.sbrk(0),
   };
 }
 

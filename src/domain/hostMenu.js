@@ -10,7 +10,7 @@ import { getProgramPresets } from './presetLibrary.js';
 const USER_TITLE_PREFIX = 'User: ';
 
 function formatPresetLines({ id, name, isFactory, patch }) {
-  const singleLineName = name.replace(/\p{Cc}/gu, ' ');
+  const singleLineName = name.replace(/[\p{Cc}\p{Cs}]/gu, ' ');
   const valueLines = PATCH_PARAMETERS.flatMap((parameter) => {
     const value = getPatchValue(patch, parameter.path);
     const isDefault = value === parameter.defaultValue;
