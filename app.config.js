@@ -1,4 +1,6 @@
+import withAudioUnit from './plugins/audioUnit/withAudioUnit.js';
 import { FONT_OPTIONS } from './plugins/fonts.js';
+import withAndroidKeyboardHotPlug from './plugins/withAndroidKeyboardHotPlug.js';
 import withAndroidMidi from './plugins/withAndroidMidi.js';
 import withAsyncStorageSize from './plugins/withAsyncStorageSize.js';
 import withOfflineAndroidRelease from './plugins/withOfflineAndroidRelease.js';
@@ -94,8 +96,10 @@ export default {
         },
       },
     ],
+    withAndroidKeyboardHotPlug,
     withAndroidMidi,
     [withAsyncStorageSize, { sizeMegabytes: 32 }],
+    withAudioUnit,
     withOfflineAndroidRelease,
     withPresetFileType,
   ],

@@ -16,7 +16,7 @@ export function isInstrumentInUse(engine, midiDevices) {
  * Returns the `audioOutput` service. A running output keeps the device awake, so in the background
  * it stops as soon as `isNeededInBackground()` is false, and it restarts in the foreground.
  */
-export function createAudioOutput(outputModule, { appState, isNeededInBackground }) {
+export function createAudioOutput(outputModule, { engine, appState, isNeededInBackground }) {
   let checkTimer;
   let isSuspended = false;
 
@@ -29,6 +29,13 @@ export function createAudioOutput(outputModule, { appState, isNeededInBackground
     // Only releasing the audio session can fail, after the output has already stopped.
     outputModule.stop().catch(() => {});
   }
+
+  // Otherwise latched notes would sound again by themselves when a phone call ends.
+  outputModule.addListener('onStatusChange', ({ status }) => {
+    if (status === 'interrupted') {
+      engine.releaseAllNotes();
+    }
+  });
 
   appState.addEventListener('change', (state) => {
     clearTimeout(checkTimer);

@@ -28,6 +28,7 @@ export function createDeviceServices() {
   return {
     ...commonServices,
     audioOutput: createAudioOutput(AudioOutputModule, {
+      engine: commonServices.engine,
       appState: AppState,
       // Android allows background audio only with a foreground service, which the app does not run.
       isNeededInBackground: () => isIos && isInstrumentInUse(commonServices.engine, midiDevices),

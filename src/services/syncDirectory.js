@@ -5,6 +5,7 @@ const NO_SHARED_DIRECTORY = {
   getSharedDirectoryUri: () => null,
   subscribeToSharedDirectory: () => () => {},
   notifySharedDirectoryChanged() {},
+  writeUserMenu: async () => {},
 };
 
 function createSharedDirectory(sharedModule) {
@@ -13,6 +14,7 @@ function createSharedDirectory(sharedModule) {
     subscribeToSharedDirectory: (listener) =>
       subscribeToEvent(sharedModule, 'onChange', () => listener()),
     notifySharedDirectoryChanged: () => sharedModule.postChange(),
+    writeUserMenu: (text) => sharedModule.writeUserMenu(text),
   };
 }
 
