@@ -31,7 +31,7 @@ export function createWasmHost(wasm) {
   );
 
   /** Calls `call` with a temporary block of WebAssembly memory. */
-  function useMemory(byteCount, call) {
+  function borrowMemory(byteCount, call) {
     const pointer = wasm.malloc(byteCount);
     const result = call(pointer);
     wasm.free(pointer);
@@ -39,7 +39,7 @@ export function createWasmHost(wasm) {
   }
 
   const passBytes = (bytes, call) =>
-    useMemory(bytes.length, (pointer) => {
+    borrowMemory(bytes.length, (pointer) => {
       new Uint8Array(wasm.memory.buffer).set(bytes, pointer);
       return call(pointer);
     });
@@ -79,7 +79,7 @@ export function createWasmHost(wasm) {
      * `{ frameOffset, address, value, rampFrameCount }`.
      */
     render(left, right, { tempo = 0, beatPosition = 0, isPlaying = false, events = [] } = {}) {
-      useMemory(2 * left.byteLength, (leftPointer) => {
+      borrowMemory(2 * left.byteLength, (leftPointer) => {
         const rightPointer = leftPointer + left.byteLength;
         wasm.siang_host_begin_render(
           host,
@@ -104,7 +104,7 @@ export function createWasmHost(wasm) {
 
     /** Returns the HOST_CHANGE bits and every pending `{ address, value, type }`. */
     pollChanges: () =>
-      useMemory(PARAMETER_EVENT_BYTE_COUNT, (pointer) => {
+      borrowMemory(PARAMETER_EVENT_BYTE_COUNT, (pointer) => {
         const changeBits = wasm.siang_host_poll_changes(host);
         const parameterEvents = [];
         while (wasm.siang_host_take_parameter_event(host, pointer)) {

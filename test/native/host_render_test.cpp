@@ -68,6 +68,16 @@ TEST(host_reset_ends_old_notes_but_not_those_of_the_next_cycle) {
   EXPECT_THAT(get_voice_count(host.get_engine()), ==, 1);
 }
 
+TEST(host_note_does_not_outlast_a_new_prepare) {
+  TestHost host;
+  host.prepare();
+  host.play_chord();
+
+  host.prepare();
+
+  EXPECT_THAT(get_peak(host.render(2048)), ==, 0);
+}
+
 TEST(parameter_ramp_runs_linearly_across_buffers) {
   TestHost host;
   host.prepare();
