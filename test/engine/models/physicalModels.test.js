@@ -33,8 +33,8 @@ function getCentroidHz(parameters) {
 describe('Comb', () => {
   const PICKED = { model: 'Comb', edit1: 0.35, edit2: 0.7 };
 
-  test('damps harmonic 8 twice as fast as the fundamental', () => {
-    const audio = renderNote(PICKED, { durationSeconds: 0.8 });
+  test('damps harmonic 8 of a fingered string twice as fast as the fundamental', () => {
+    const audio = renderNote({ ...PICKED, edit1: 0 }, { durationSeconds: 0.8 });
 
     expect(
       getLevelDropDb(audio, 8 * TEST_NOTE_HZ) / getLevelDropDb(audio, TEST_NOTE_HZ)
