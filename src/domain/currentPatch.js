@@ -27,7 +27,9 @@ export function toStoredCurrentPatch({ preset, patch }) {
   };
 }
 
-export function fromStoredCurrentPatch({ presetId, userPreset, editedPatch }) {
-  const preset = userPreset ?? FACTORY_PRESETS.find(({ id }) => id === presetId) ?? INIT_PRESET;
+/** The preset's entry in `userPresets` takes precedence over its stored copy. */
+export function fromStoredCurrentPatch({ presetId, userPreset, editedPatch }, userPresets) {
+  const candidates = userPreset ? [...userPresets, userPreset] : FACTORY_PRESETS;
+  const preset = candidates.find(({ id }) => id === presetId) ?? INIT_PRESET;
   return { preset, patch: editedPatch ?? preset.patch };
 }

@@ -164,7 +164,8 @@ export function createPatchStore({ engine, storage, getCurrentTime }, { notice, 
         storeCurrentPatch(get(), {});
         return;
       }
-      applySnapshot(storedValue ? fromStoredCurrentPatch(storedValue) : get());
+      const { userPresets } = library.getState();
+      applySnapshot(storedValue ? fromStoredCurrentPatch(storedValue, userPresets) : get());
     }
 
     return {

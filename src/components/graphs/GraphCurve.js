@@ -4,7 +4,7 @@ import { toSvgPath } from '../../domain/curvePath.js';
 const STROKES = {
   primary: { strokeWidth: 2 },
   secondary: { strokeWidth: 1.5, strokeOpacity: 0.55 },
-  reference: { strokeWidth: 1.25, strokeOpacity: 0.45, strokeDasharray: '3 4' },
+  reference: { strokeWidth: 1.25, strokeOpacity: 0.55, strokeDasharray: '3 4' },
 };
 
 export default function GraphCurve({ curve: { points, style, fillY }, area, color }) {

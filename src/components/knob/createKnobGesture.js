@@ -4,6 +4,8 @@ import { toNormalizedValue } from '../../domain/parameterValue.js';
 
 // A touch that moves this many points is a drag, and no longer a long press or a tap.
 const DRAG_THRESHOLD = 4;
+// Longer than the system's long press, since players rest a finger on a knob before turning it.
+const LONG_PRESS_DURATION_MS = 700;
 
 // The translation of a pan omits the travel before activation; absolute coordinates include it.
 const getTouchPoint = (event) => ({ x: event.absoluteX, y: event.absoluteY });
@@ -84,6 +86,7 @@ export function createKnobGesture(options) {
     Gesture.LongPress()
       .withTestId(`${path} long press`)
       .runOnJS(true)
+      .minDuration(LONG_PRESS_DURATION_MS)
       .onStart(handlers.handleLongPress),
     Gesture.Tap()
       .withTestId(`${path} double tap`)

@@ -114,6 +114,16 @@ describe('a launch', () => {
     expect(getState()).toMatchObject({ preset: context.preset, isModified: false });
   });
 
+  test('opens the newer library version of an unedited user preset', async () => {
+    const context = await launchWithUserPreset();
+    await context.getState().dispose();
+    await syncCutoff(context, 300);
+
+    const { getState } = await relaunch(context);
+
+    expect(getState()).toMatchObject({ patch: { cutoff: 300 }, isModified: false });
+  });
+
   test('restores a deleted preset as an unsaved patch', async () => {
     const context = await launchWithUserPreset();
     await context.library.deletePreset(context.preset.id);
