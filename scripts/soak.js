@@ -6,8 +6,10 @@ import { createOfflineRenderer } from './offline/offlineRenderer.js';
 const MINUTE_COUNT = 10;
 const STEP_SECONDS = 0.5;
 const STEPS_PER_MINUTE = 60 / STEP_SECONDS;
-// The first minutes load every preset and restart the output, which sets the heap's size.
+// The first minutes load every preset and compile the JavaScript.
 const WARM_UP_MINUTE_COUNT = 2;
+// The allocator's padding varies by a few dozen bytes. One leak per preset change would add 15 KB.
+const MAX_ENGINE_HEAP_GROWTH_BYTES = 1000;
 // The JavaScript heap also holds compiled code, so it is never exactly constant.
 const MAX_SCRIPT_HEAP_GROWTH_BYTES = 1e6;
 
@@ -53,4 +55,7 @@ const scriptGrowth = getGrowth('scriptHeapBytes');
 console.log(
   `Growth after warm-up: engine ${engineGrowth} bytes, JavaScript ${scriptGrowth} bytes.`
 );
-process.exitCode = engineGrowth > 0 || scriptGrowth > MAX_SCRIPT_HEAP_GROWTH_BYTES ? 1 : 0;
+process.exitCode =
+  engineGrowth > MAX_ENGINE_HEAP_GROWTH_BYTES || scriptGrowth > MAX_SCRIPT_HEAP_GROWTH_BYTES
+    ? 1
+    : 0;

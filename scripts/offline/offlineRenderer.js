@@ -37,6 +37,15 @@ function assertNoFault(binding) {
   }
 }
 
+/** Reads `uordblks`, the eighth of the ten 32-bit fields of the C library's `struct mallinfo`. */
+function getAllocatedByteCount(wasm) {
+  const pointer = wasm.malloc(10 * Uint32Array.BYTES_PER_ELEMENT);
+  wasm.mallinfo(pointer);
+  const byteCount = new Uint32Array(wasm.memory.buffer, pointer)[7];
+  wasm.free(pointer);
+  return byteCount;
+}
+
 /**
  * Returns an engine to drive step by step: call `engine`, render, and repeat. `parameters` maps
  * table paths to values that are set after `patch`. Event times count from the start of each render.
@@ -99,8 +108,7 @@ export function createOfflineRenderer({
     renderFrames,
     render: (durationSeconds, events) =>
       renderFrames(Math.round(durationSeconds * sampleRate), events),
-    /** The end of the C heap, which moves only when allocations outgrow it. */
-    getHeapByteCount: () => wasm.sbrk(0),
+    getHeapByteCount: () => getAllocatedByteCount(wasm),
   };
 }
 
