@@ -22,6 +22,7 @@ export function getStepRatio(audio, changeSeconds) {
 }
 
 const ENGINE_BLOCK_FRAME_COUNT = 32;
+const { abs } = Math;
 
 function getMedian(values) {
   return Float64Array.from(values).sort()[values.length >> 1];
@@ -35,8 +36,9 @@ function getMedian(values) {
 export function getZipperLevelDb(samples) {
   const differencesByOffset = Array.from({ length: ENGINE_BLOCK_FRAME_COUNT }, () => []);
   for (let index = 3; index < samples.length; index += 1) {
-    const [first, second, third, fourth] = samples.subarray(index - 3, index + 1);
-    const stepSize = Math.abs(fourth - 3 * third + 3 * second - first) / 2;
+    const outerChange = samples[index] - samples[index - 3];
+    const innerChange = samples[index - 1] - samples[index - 2];
+    const stepSize = abs(outerChange - 3 * innerChange) / 2;
     differencesByOffset[index % ENGINE_BLOCK_FRAME_COUNT].push(stepSize);
   }
   const medians = differencesByOffset.map(getMedian);

@@ -27,6 +27,13 @@ test.each([
   expect(measureAliasingDb({ model }, 84)).toBeLessThanOrEqual(limitDb);
 });
 
+test.each([
+  [0.25, -75],
+  [1, -55],
+])('a saw with drive at %f aliases at or below %i dB on note 84', (drive, limitDb) => {
+  expect(measureAliasingDb({ edit2: 0, drive }, 84)).toBeLessThanOrEqual(limitDb);
+});
+
 test('a saw stays clean below its fundamental under a vibrato of half a semitone', () => {
   const note = 108;
 

@@ -5,7 +5,12 @@ import {
   sliceLeft,
   TEST_NOTE_HZ,
 } from '../../support/noteRendering.js';
-import { getDcOffset, getIntervalCents, getNoteFrequencyHz } from '../../support/signalAnalysis.js';
+import {
+  getDcOffset,
+  getIntervalCents,
+  getNoteFrequencyHz,
+  getPeak,
+} from '../../support/signalAnalysis.js';
 import {
   findComponents,
   findStrongestComponent,
@@ -53,7 +58,7 @@ describe('Analog', () => {
 
     const { left } = renderNote({ edit1: 1, edit2: 0.5, ...lfo }, { note: 24 });
 
-    expect(Math.max(...left.map(Math.abs))).toBeLessThan(0.3);
+    expect(getPeak(left)).toBeLessThan(0.3);
   });
 });
 

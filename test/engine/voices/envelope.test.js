@@ -67,10 +67,11 @@ describe('the amp envelope', () => {
     expect(getLevel(1)).toBeCloseTo(0.9, 2);
   });
 
-  test('plays a drum trigger whose note-off shares the frame of its note-on', () => {
-    const audio = renderNote({ 'ampEnv.attack': 0 }, { heldSeconds: 0 });
+  test.each([0, 3])('plays and ends a note of no length, with an attack of %i ms', (attackMs) => {
+    const { left, engine } = renderNote({ 'ampEnv.attack': attackMs }, { heldSeconds: 0 });
 
-    expect(getPeak(audio.left)).toBeGreaterThan(0.1);
+    expect(getPeak(left)).toBeGreaterThan(0.1);
+    expect(engine.getMeter().voiceCount).toBe(0);
   });
 });
 
