@@ -17,7 +17,7 @@ export default function ScopeTrace({ width, height }) {
   return (
     <G fill="none" stroke={colors.signal} strokeLinejoin="round">
       <AnimatedPath animatedProps={glowProps} strokeWidth={7} strokeOpacity={0.14} />
-      <AnimatedPath animatedProps={lineProps} strokeWidth={2} testID="scope-trace" />
+      <AnimatedPath animatedProps={lineProps} strokeWidth={2} />
     </G>
   );
 }

@@ -28,7 +28,7 @@ export const THEMES = {
       text: '#1E2433',
       muted: '#5C6475',
       accent: '#9A5200',
-      signal: '#0B7268',
+      signal: '#0A7066',
       modulation: '#6441C7',
       danger: '#B42318',
       onAccent: '#FFFDF8',

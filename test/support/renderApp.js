@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import App from '../../App.js';
 import * as storesModule from '../../src/stores/createStores.js';
 import { createTestServices } from './createTestServices.js';
@@ -28,6 +29,14 @@ export async function renderApp({ services: serviceOverrides, size = PHONE_PORTR
   await screen.findByTestId('app-frame', {}, { timeout: 10000, interval: 1 });
   await resizeApp(size);
   return { services, stores, engine: services.engine };
+}
+
+/** Notifies the AppState listeners added during this test. */
+export function setAppState(appState) {
+  AppState.currentState = appState;
+  return act(async () => {
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState));
+  });
 }
 
 export function pressButton(name) {

@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(
@@ -6,3 +7,8 @@ jest.mock(
 );
 
 setUpTests();
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+  AppState.addEventListener.mockClear();
+});

@@ -29,7 +29,9 @@ export default function Banner({
           entranceStyle,
         ]}
       >
-        <Icon size={18} color={colors[tone]} />
+        <View>
+          <Icon size={18} color={colors[tone]} />
+        </View>
         <AppText accessibilityRole="alert" style={styles.message}>
           {message}
         </AppText>

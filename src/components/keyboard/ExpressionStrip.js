@@ -13,30 +13,16 @@ const BOTTOM_INSET = 26;
 const THUMB_HEIGHT = 6;
 const ACCESSIBILITY_STEP = 0.25;
 
-/** Bend follows the distance from touch-down, so touching it anywhere starts in tune. */
-function createStripGesture({ name, isSpringLoaded, travel, onChange }) {
-  let touchDownY;
-  const handleMove = ({ y }) =>
-    onChange(
-      isSpringLoaded
-        ? clampNumber((2 * (touchDownY - y)) / travel, -1, 1)
-        : clampNumber(1 - (y - TOP_INSET) / travel, 0, 1)
-    );
-
+/** Bend follows the distance dragged, so touching its strip anywhere starts in tune. */
+function createBendGesture(travel, onChange) {
   return Gesture.Pan()
-    .withTestId(name)
-    .runOnJS(true)
-    .minDistance(0)
-    .onBegin((event) => {
-      touchDownY = event.y;
-      handleMove(event);
-    })
-    .onUpdate(handleMove)
-    .onFinalize(() => {
-      if (isSpringLoaded) {
-        onChange(0);
-      }
-    });
+    .onUpdate(({ translationY }) => onChange(clampNumber((-2 * translationY) / travel, -1, 1)))
+    .onFinalize(() => onChange(0));
+}
+
+function createPositionGesture(travel, onChange) {
+  const handleMove = ({ y }) => onChange(clampNumber(1 - (y - TOP_INSET) / travel, 0, 1));
+  return Gesture.Pan().onBegin(handleMove).onUpdate(handleMove);
 }
 
 /** A vertical strip. `value` is in 0..1, or in -1..1 and returning to 0 if `isSpringLoaded`. */
@@ -53,10 +39,10 @@ export default function ExpressionStrip({
   const travel = height - TOP_INSET - BOTTOM_INSET;
   const min = isSpringLoaded ? -1 : 0;
   const getY = (stripValue) => TOP_INSET + ((1 - stripValue) / (1 - min)) * travel;
-  const gesture = useMemo(
-    () => createStripGesture({ name, isSpringLoaded, travel, onChange }),
-    [name, isSpringLoaded, travel, onChange]
-  );
+  const gesture = useMemo(() => {
+    const createGesture = isSpringLoaded ? createBendGesture : createPositionGesture;
+    return createGesture(travel, onChange).withTestId(name).runOnJS(true).minDistance(0);
+  }, [name, isSpringLoaded, travel, onChange]);
 
   // A screen change can unmount the strip under a finger, before its gesture ends.
   useEffect(() => (isSpringLoaded ? () => onChange(0) : undefined), [isSpringLoaded, onChange]);

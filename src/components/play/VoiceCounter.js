@@ -18,7 +18,7 @@ export default function VoiceCounter({ reading }) {
 
   return (
     <View aria-hidden style={styles.window}>
-      <Animated.View testID="voice-counts" style={[styles.column, columnStyle]}>
+      <Animated.View style={[styles.column, columnStyle]}>
         <AppText variant="value" tone="muted" allowFontScaling={false} style={styles.counts}>
           {counts.map((count) => `${count} / ${voiceLimit}`).join('\n')}
         </AppText>

@@ -3,14 +3,14 @@ export function installOutputProbe() {
   const { connect } = AudioNode.prototype;
   AudioNode.prototype.connect = function connectWithProbe(destination, ...rest) {
     if (destination instanceof AudioDestinationNode) {
-      window.outputAnalyser = new AnalyserNode(this.context, { fftSize: 32768 });
+      window.outputAnalyser = new AnalyserNode(this.context, { fftSize: 16384 });
       connect.call(this, window.outputAnalyser);
     }
     return connect.call(this, destination, ...rest);
   };
 }
 
-/** Returns the latest 32,768 samples that the page sent to the speakers, mixed to mono. */
+/** Returns the latest 16,384 samples that the page sent to the speakers, mixed to mono. */
 export async function readAudioOutput(page) {
   await page.waitForFunction(() => window.outputAnalyser);
   const { samples, sampleRate } = await page.evaluate(() => {

@@ -1,3 +1,6 @@
+// A finger reports positions on its way; Gesture Handler skips the one that leaves a view.
+const MOVE_STEPS = [0.25, 0.5, 0.75, 0.99, 1];
+
 /** Returns the point at the fractions `x` and `y` of the element's box. */
 export async function getPoint(locator, { x = 0.5, y = 0.5 } = {}) {
   const box = await locator.boundingBox();
@@ -22,8 +25,13 @@ export async function createTouchscreen(page) {
     },
 
     async move(id, point) {
-      touchesById.set(id, { id, ...point });
-      await dispatch('touchMove', [...touchesById.values()]);
+      const start = touchesById.get(id);
+      for (const progress of MOVE_STEPS) {
+        const x = start.x + progress * (point.x - start.x);
+        const y = start.y + progress * (point.y - start.y);
+        touchesById.set(id, { id, x, y });
+        await dispatch('touchMove', [...touchesById.values()]);
+      }
     },
 
     async release(...ids) {
