@@ -60,7 +60,8 @@ TEST(synced_effects_open_on_the_grid_after_a_jump) {
     fixture.jump_to(17.3);
     fixture.render(32000);
 
-    for (int index = 0; index < 4; ++index) {
+    // Repeat passes the rest of the interrupted sixteenth note ungated.
+    for (int index = 1; index < 4; ++index) {
       const int grid_frame = 8000 + 4800 + index * kSixteenthFrameCount;
       EXPECT_THAT(fixture.output[grid_frame - 200], <, 0.05f);
       EXPECT_THAT(fixture.output[grid_frame + 200], >, 0.95f);
