@@ -27,8 +27,8 @@ export class PresetFileError extends Error {
   }
 }
 
-function createNotPresetFileError(fileName, options) {
-  return new PresetFileError('invalid', `“${fileName}” isn’t a preset file.`, options);
+function createNotPresetFileError(fileName) {
+  return new PresetFileError('invalid', `“${fileName}” isn’t a preset file.`);
 }
 
 function assertFileSize(fileName, sizeBytes) {
@@ -62,7 +62,11 @@ function parseJson(fileName, text) {
   try {
     return JSON.parse(text.replace(BYTE_ORDER_MARK, ''));
   } catch (cause) {
-    throw createNotPresetFileError(fileName, { cause });
+    if (!text.includes('"formatVersion"')) {
+      throw createNotPresetFileError(fileName);
+    }
+    const description = `“${fileName}” is damaged or incomplete: it isn’t valid JSON.`;
+    throw new PresetFileError('invalid', description, { cause });
   }
 }
 
@@ -91,10 +95,12 @@ export function parsePresetFile(fileName, text) {
   assertFileSize(fileName, text.length);
   const content = parseJson(fileName, text);
   assertVersionIsKnown(fileName, content);
-  const isPresetFile =
-    content?.formatVersion === PRESET_FORMAT_VERSION && Array.isArray(content.presets);
-  if (!isPresetFile || exceedsDepth(content, MAX_NESTING_DEPTH)) {
+  if (!Array.isArray(content?.presets) || exceedsDepth(content, MAX_NESTING_DEPTH)) {
     throw createNotPresetFileError(fileName);
+  }
+  if (content.formatVersion !== PRESET_FORMAT_VERSION) {
+    const rule = `formatVersion must be the number ${PRESET_FORMAT_VERSION}`;
+    throw new PresetFileError('invalid', `“${fileName}” has a problem: ${rule}.`);
   }
   const presetCount = content.presets.length;
   if (presetCount === 0) {

@@ -17,9 +17,9 @@ export function getNameLength(name) {
   return [...name].length;
 }
 
-/** Returns a key that is equal for names that differ only in case, `ß` and `SS` included. */
+/** Returns a key that is equal for names that differ only in case or in the kind of space. */
 export function getNameKey(name) {
-  return name.toLowerCase().toUpperCase().normalize('NFC');
+  return name.toLowerCase().toUpperCase().replace(/\s/g, ' ').normalize('NFC');
 }
 
 export function isFactoryName(name) {

@@ -73,12 +73,11 @@ describe('reading', () => {
 
 describe('refusing', () => {
   test.each([
-    ['invalid JSON', '{"formatVersion": 1, "presets": ['],
+    ['plain text', 'Set list'],
     ['an empty file', ''],
     ['null', 'null'],
     ['a list', '[]'],
     ['other JSON', '{"name": "siang"}'],
-    ['a version given as text', '{"formatVersion": "1", "presets": []}'],
     ['deep nesting', `${'['.repeat(100000)}${']'.repeat(100000)}`],
     ['deep nesting in a field', TEXT.replace('{', `{"x": ${'['.repeat(99)}${']'.repeat(99)},`)],
   ])('names the file for %s', (_, text) => {
@@ -101,6 +100,18 @@ describe('refusing', () => {
   ])('names the preset and the field when %s is %p', (path, value, expectedRule) => {
     expect(() => parseWithValue(`presets.0.${path}`, value)).toThrow(
       `“Pads.stpzmx” has a problem in preset 1 (“My Pad”): ${path} must be ${expectedRule}`
+    );
+  });
+
+  test('says that a truncated file is damaged', () => {
+    expect(() => parsePresetFile(FILE_NAME, TEXT.slice(0, 100))).toThrow(
+      '“Pads.stpzmx” is damaged or incomplete: it isn’t valid JSON. Nothing was imported.'
+    );
+  });
+
+  test('names a formatVersion that is not a number', () => {
+    expect(() => parseWithValue('formatVersion', '1')).toThrow(
+      '“Pads.stpzmx” has a problem: formatVersion must be the number 1.'
     );
   });
 

@@ -37,6 +37,7 @@ describe('getNameError', () => {
 
 test.each([
   ['My Pad', 'my pad'],
+  ['My\u00a0Pad', 'My Pad'],
   ['Straße', 'STRASSE'],
   ['ΟΔΟΣ', 'οδοσ'],
 ])('treats %s and %s as one name', (firstName, secondName) => {
