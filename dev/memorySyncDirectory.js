@@ -106,6 +106,10 @@ export function createMemorySyncDirectory({
       directory.files.delete(fileName);
     },
 
+    async writeUserMenu(text) {
+      openDirectory(sharedDirectory.uri).userMenuText = text;
+    },
+
     getSharedDirectoryUri: () => sharedDirectory?.uri ?? null,
     subscribeToSharedDirectory: subscribe,
     notifySharedDirectoryChanged: emit,

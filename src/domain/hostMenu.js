@@ -9,6 +9,8 @@ import { getProgramPresets } from './presetLibrary.js';
 
 const USER_TITLE_PREFIX = 'User: ';
 
+const entriesByPreset = new WeakMap();
+
 function formatPresetLines({ id, name, isFactory, patch }) {
   const singleLineName = name.replace(/[\p{Cc}\p{Cs}]/gu, ' ');
   const valueLines = PATCH_PARAMETERS.flatMap((parameter) => {
@@ -24,8 +26,16 @@ function formatPresetLines({ id, name, isFactory, patch }) {
   ];
 }
 
+/** Presets are immutable, so each one is formatted once. */
+export function formatMenuEntry(preset) {
+  if (!entriesByPreset.has(preset)) {
+    entriesByPreset.set(preset, formatPresetLines(preset).join('\n'));
+  }
+  return entriesByPreset.get(preset);
+}
+
 function formatMenu(presets) {
-  return ['siang-menu 1', ...presets.flatMap(formatPresetLines), ''].join('\n');
+  return ['siang-menu 1', ...presets.map(formatMenuEntry), ''].join('\n');
 }
 
 export function formatFactoryMenu() {

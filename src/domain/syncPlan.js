@@ -104,7 +104,7 @@ function advanceBaseline(baseline, entries) {
  * isComplete }`). `baseline` maps a preset id to the version that both last had in common.
  *
  * Store the returned `libraryChanges` before applying `fileChanges`, which may overwrite the only
- * other instance of a conflict copy. `needsAnotherRun` means that a conflict waits for its copy to
+ * other instance of a conflict copy. `hasDeferredConflict` means that a conflict waits for its copy to
  * reach the directory, because the library has no room for it.
  */
 export function planSync({ library, directory, baseline, maxPresetCount = MAX_USER_PRESET_COUNT }) {
@@ -134,6 +134,6 @@ export function planSync({ library, directory, baseline, maxPresetCount = MAX_US
       .filter(({ sourceId }) => sourceId)
       .map(({ id }) => mergedPresets.get(id)),
     skippedCount: skippedEntries.length,
-    needsAnotherRun: skippedCopies.length > 0,
+    hasDeferredConflict: skippedCopies.length > 0,
   };
 }

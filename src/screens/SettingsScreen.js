@@ -5,6 +5,7 @@ import AboutSection from '../components/settings/AboutSection.js';
 import AppearanceSection from '../components/settings/AppearanceSection.js';
 import BluetoothSection from '../components/settings/BluetoothSection.js';
 import ClearMappingsSheet from '../components/settings/ClearMappingsSheet.js';
+import LicensesSheet from '../components/settings/LicensesSheet.js';
 import MappingsSection from '../components/settings/MappingsSection.js';
 import MidiChannelSheet from '../components/settings/MidiChannelSheet.js';
 import MidiSection from '../components/settings/MidiSection.js';
@@ -31,6 +32,7 @@ const SHEETS = {
   midiChannel: MidiChannelSheet,
   clearMappings: ClearMappingsSheet,
   privacy: PrivacySheet,
+  licenses: LicensesSheet,
 };
 
 export default function SettingsScreen() {

@@ -1,6 +1,7 @@
-import { EMPTY_LIBRARY, getRecords, indexById } from '../domain/presetLibrary.js';
+import { EMPTY_LIBRARY, getRecords, indexById, mergeLibraries } from '../domain/presetLibrary.js';
 import { groupFilesById, planFileChange } from '../domain/recordFile.js';
 import { getNewestRecord, isSameVersion, toLibrary } from '../domain/syncRecord.js';
+import { publishUserMenu } from './publishUserMenu.js';
 import { createRecordDirectory } from './recordDirectory.js';
 
 /**
@@ -21,35 +22,49 @@ export function createDirectoryPresetRepository(services) {
     }
   }
 
+  async function load() {
+    const snapshot = await directory.scan().catch(() => null);
+    if (!snapshot) {
+      return { library: EMPTY_LIBRARY, isComplete: false, invalidCount: 0 };
+    }
+    const records = [...groupFilesById(snapshot.files).values()].map((files) =>
+      getNewestRecord(files.map(({ record }) => record))
+    );
+    return {
+      library: toLibrary(records),
+      isComplete: !snapshot.hasReadFailure,
+      invalidCount: snapshot.newerFileCount,
+    };
+  }
+
+  /** An automatic rename is not written: the app makes the same one. */
+  async function storeChanges(changes, storedLibrary) {
+    const previousRecords = indexById(getRecords(storedLibrary));
+    const filesById = groupFilesById((await directory.scan()).files);
+    for (const record of getRecords(changes)) {
+      const previousRecord = previousRecords.get(record.id);
+      if (!isSameVersion(record, previousRecord)) {
+        await storeRecord(record, previousRecord, filesById.get(record.id) ?? []);
+      }
+    }
+  }
+
+  /** The menu comes from the directory, so that it includes what other writers have stored. */
+  async function rebuildUserMenu() {
+    const { library, isComplete } = await load();
+    if (isComplete) {
+      await publishUserMenu(syncDirectory, mergeLibraries(EMPTY_LIBRARY, library).presets);
+    }
+  }
+
   return {
     subscribe: (listener) => syncDirectory.subscribeToSharedDirectory(listener),
+    load,
 
-    async load() {
-      const snapshot = await directory.scan().catch(() => null);
-      if (!snapshot) {
-        return { library: EMPTY_LIBRARY, isComplete: false, invalidCount: 0 };
-      }
-      const records = [...groupFilesById(snapshot.files).values()].map((files) =>
-        getNewestRecord(files.map(({ record }) => record))
-      );
-      return {
-        library: toLibrary(records),
-        isComplete: !snapshot.hasReadFailure,
-        invalidCount: snapshot.newerFileCount,
-      };
-    },
-
-    /** An automatic rename is not written: the app makes the same one. */
     async store(_library, changes, storedLibrary) {
-      const previousRecords = indexById(getRecords(storedLibrary));
       try {
-        const filesById = groupFilesById((await directory.scan()).files);
-        for (const record of getRecords(changes)) {
-          const previousRecord = previousRecords.get(record.id);
-          if (!isSameVersion(record, previousRecord)) {
-            await storeRecord(record, previousRecord, filesById.get(record.id) ?? []);
-          }
-        }
+        await storeChanges(changes, storedLibrary);
+        await rebuildUserMenu();
         return true;
       } catch {
         return false;

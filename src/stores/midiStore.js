@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { PATCH_PARAMETERS } from '../constants/parameters.js';
+import { isPatchPath } from '../domain/knob.js';
 import {
   addMapping,
   findMappingByController,
@@ -64,7 +64,7 @@ export function createMidiStore({ engine, midiDevices, storage, createId, host }
 
     function moveKnob(path, ccValue) {
       const parameter = getParameter(path);
-      const store = parameter.index < PATCH_PARAMETERS.length ? stores.patch : stores.performance;
+      const store = isPatchPath(path) ? stores.patch : stores.performance;
       store.getState().setParameter(path, fromNormalizedValue(parameter, ccValue / MAX_CC_VALUE));
     }
 

@@ -29,6 +29,7 @@ export function createSyncRunner(services, { library, notice }, { storageKey, ge
   let directory = null;
   let baseline = {};
   let lastStoredState = null;
+  let yieldIfDue;
 
   function getLibrary() {
     const { userPresets, tombstones } = library.getState();
@@ -37,7 +38,6 @@ export function createSyncRunner(services, { library, notice }, { storageKey, ge
 
   /** Planning is synchronous, so its costly part is done here, in slices, and cached. */
   async function hashPatches(records) {
-    const yieldIfDue = createTimeSlicer();
     for (const record of records.filter(isPreset)) {
       getPatchHash(record.patch);
       await yieldIfDue();
@@ -86,7 +86,6 @@ export function createSyncRunner(services, { library, notice }, { storageKey, ge
 
   /** Resolves to the errors that occurred; one failing file does not hold up the others. */
   async function applyFileChanges(fileChanges) {
-    const yieldIfDue = createTimeSlicer();
     const errors = [];
     for (const fileChange of fileChanges) {
       if (getUri() !== directory.uri) {
@@ -102,7 +101,11 @@ export function createSyncRunner(services, { library, notice }, { storageKey, ge
     // No await separates planning from merging, so a save cannot fall between them.
     const plan = planSync({ library: getLibrary(), directory: snapshot, baseline });
     const hasChangedLibrary = getRecords(plan.libraryChanges).length > 0;
-    const { isStored } = await library.getState().applySyncChanges(plan.libraryChanges);
+    const { applySyncChanges, flush } = library.getState();
+    const isStored = hasChangedLibrary
+      ? (await applySyncChanges(plan.libraryChanges)).isStored
+      : await flush();
+    await yieldIfDue();
     if (!isStored) {
       return { failure: 'storage', hasChangedLibrary };
     }
@@ -114,10 +117,10 @@ export function createSyncRunner(services, { library, notice }, { storageKey, ge
     const failure = hasWriteFailure || snapshot.hasReadFailure ? 'directory' : null;
     return {
       failure,
-      isComplete: snapshot.isComplete,
-      needsAnotherRun: !failure && (plan.needsAnotherRun || errors.length > 0),
+      isComplete: snapshot.isComplete && !plan.hasDeferredConflict,
+      needsAnotherRun: !failure && errors.length > 0,
       hasChangedLibrary,
-      hasChangedFiles: plan.fileChanges.length > 0,
+      hasChangedFiles: errors.length < plan.fileChanges.length,
       conflictCopies: plan.conflictCopies,
       skippedCount: plan.skippedCount,
       newerFileCount: snapshot.newerFileCount,
@@ -136,6 +139,7 @@ export function createSyncRunner(services, { library, notice }, { storageKey, ge
       if (!uri) {
         return null;
       }
+      yieldIfDue = createTimeSlicer();
       if (!library.getState().isReadable || !(await openDirectory(uri))) {
         return { failure: 'storage' };
       }

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { toTimestamp } from '../domain/presetSchema.js';
 import { describeConflictCopies, describeSkippedPresets } from '../domain/syncStatusText.js';
+import { publishUserMenu } from './publishUserMenu.js';
 import { createSyncRunner } from './syncRunner.js';
 
 export const MIN_RETRY_DELAY_MS = 5000;
@@ -33,15 +34,29 @@ export function createSyncStore(services, stores) {
   const dueRunners = new Set();
   const unfinishedRunners = new Set();
   let activeRuns = null;
+  let publishedPresets = null;
   let retryTimer;
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let unsubscribeFunctions = [];
 
   /** Sync runs unasked, so it never displaces an error or an offer to undo. */
-  function showBackgroundNotice(message) {
+  function showBackgroundNotice(message, tone) {
     const { notice: currentNotice, showNotice } = notice.getState();
     if (currentNotice?.tone !== 'error' && !currentNotice?.onAction) {
-      showNotice({ message });
+      showNotice({ message, tone });
+    }
+  }
+
+  /** The menu is also written once per launch, in case a plug-in was stopped before it could. */
+  async function updatePlugIns({ failure, hasChangedFiles }) {
+    const { userPresets } = library.getState();
+    const isMenuDue = !failure && userPresets !== publishedPresets;
+    const isPublished = isMenuDue && (await publishUserMenu(syncDirectory, userPresets));
+    if (isPublished) {
+      publishedPresets = userPresets;
+    }
+    if (isPublished || hasChangedFiles) {
+      syncDirectory.notifySharedDirectoryChanged();
     }
   }
 
@@ -49,9 +64,9 @@ export function createSyncStore(services, stores) {
     function reportCloudOutcome(outcome) {
       const { failure, isComplete, skippedCount, newerFileCount } = { ...get(), ...outcome };
       if (failure && !get().failure) {
-        showBackgroundNotice('Sync paused. Your sounds are kept on this device.');
+        showBackgroundNotice('Sync paused. Your sounds are kept on this device.', 'error');
       } else if (skippedCount > get().skippedCount) {
-        showBackgroundNotice(describeSkippedPresets(skippedCount));
+        showBackgroundNotice(describeSkippedPresets(skippedCount), 'error');
       }
       set({ failure, isComplete, skippedCount, newerFileCount });
       if (!failure) {
@@ -82,12 +97,11 @@ export function createSyncStore(services, stores) {
       }
       scheduleFollowUps(runner, outcome);
       if (outcome.conflictCopies?.length > 0) {
-        showBackgroundNotice(describeConflictCopies(outcome.conflictCopies));
+        showBackgroundNotice(describeConflictCopies(outcome.conflictCopies), 'info');
       }
-      if (runner === sharedRunner && outcome.hasChangedFiles) {
-        syncDirectory.notifySharedDirectoryChanged();
-      }
-      if (runner === cloudRunner && cloudUri === getCloudUri()) {
+      if (runner === sharedRunner) {
+        await updatePlugIns(outcome);
+      } else if (cloudUri === getCloudUri()) {
         reportCloudOutcome(outcome);
       }
     }

@@ -1,4 +1,5 @@
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { APP_VERSION } from '../../constants/appInfo.js';
 import AppText from '../ui/AppText.js';
@@ -17,6 +18,12 @@ export default function AboutSection({ onOpenSheet }) {
         title="Privacy"
         subtitle="No account, no ads, no data collection."
         onPress={() => onOpenSheet('privacy')}
+      />
+      <SettingsRow
+        icon={ScrollText}
+        tone="muted"
+        title="Open-source licences"
+        onPress={() => onOpenSheet('licenses')}
       />
     </SettingsSection>
   );

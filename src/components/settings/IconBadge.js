@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { withOpacity } from '../../constants/theme.js';
 import { useTheme } from '../../hooks/useTheme.js';
 
-export const BADGE_SIZE = 30;
+const BADGE_SIZE = 30;
 
 /** An icon, or a spinner while `isBusy`, on a tint of the theme colour `tone`. */
 export default function IconBadge({ icon: Icon, tone, isBusy = false }) {

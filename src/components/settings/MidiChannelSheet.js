@@ -27,7 +27,7 @@ export default function MidiChannelSheet({ onClose }) {
 
   return (
     <Sheet title="MIDI channel" maxWidth={480} onClose={onClose}>
-      <AppText tone="muted">Siang listens on this channel and ignores the others.</AppText>
+      <AppText tone="muted">Choose which channel Siang listens on.</AppText>
       <View role="radiogroup" aria-label="MIDI channel" style={styles.grid}>
         {[[ALL_CHANNELS], ...getChannelRows(isWide ? 8 : 4)].map((channels) => (
           <View key={channels[0]} style={styles.row}>

@@ -29,7 +29,7 @@ const PRIVACY_FACTS = [
     icon: Bluetooth,
     tone: 'modulation',
     title: 'Bluetooth is only for MIDI',
-    text: 'Android 11 and earlier ask for location access to scan. Siang never reads your location.',
+    text: 'Some devices ask for location access to scan. Siang never reads your location.',
   },
   {
     icon: Receipt,

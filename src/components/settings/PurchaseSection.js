@@ -41,7 +41,7 @@ export default function PurchaseSection() {
           icon={RotateCcw}
           tone={message?.tone ?? 'muted'}
           isBusy={isBusy}
-          title="Bought it before?"
+          title={isUnlocked ? 'Your purchase' : 'Bought it before?'}
           subtitle={message?.text ?? 'Covers iPhone, iPad and Mac.'}
           subtitleTone={message?.tone}
         >

@@ -13,7 +13,7 @@ const FIXED_OFFSETS_CENTS = {
 };
 
 /** Plots each note's offset from equal temperament, on twelve playable keys. */
-export default function TuningChart() {
+export default function TuningChart({ showsOffsets }) {
   const { colors } = useTheme();
   const offsetsCents = useAppStore(
     'performance',
@@ -28,6 +28,7 @@ export default function TuningChart() {
           pitchClass={pitchClass}
           offsetCents={offsetCents}
           rangeCents={rangeCents}
+          showsOffset={showsOffsets}
         />
       ))}
     </View>

@@ -2,6 +2,8 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PITCH_CLASS_NAMES } from '../../constants/tunings.js';
 import { withOpacity } from '../../constants/theme.js';
+import { formatParameterValue } from '../../domain/parameterText.js';
+import { getParameter } from '../../domain/parameterValue.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { DEFAULT_VELOCITY } from '../../stores/noteInputSlice.js';
@@ -12,7 +14,7 @@ const MIDDLE_C_NOTE = 60;
 const DOT_SIZE = 8;
 
 /** One note of the tuning chart, which sounds while held. `rangeCents` is the offset at the top. */
-export default function TuningKey({ pitchClass, offsetCents, rangeCents }) {
+export default function TuningKey({ pitchClass, offsetCents, rangeCents, showsOffset }) {
   const { colors } = useTheme();
   const startPress = useAppStore('keyboard', (state) => state.startPress);
   const endPress = useAppStore('keyboard', (state) => state.endPress);
@@ -22,6 +24,8 @@ export default function TuningKey({ pitchClass, offsetCents, rangeCents }) {
   useEffect(() => () => endPress(pressId), [endPress, pressId]);
 
   const noteName = PITCH_CLASS_NAMES[pitchClass];
+  const parameter = getParameter(`tuning.offsetsCents.${pitchClass}`);
+  const [offsetText] = formatParameterValue(parameter, offsetCents).split(' ');
   const dotPercent = 50 - (50 * offsetCents) / rangeCents;
   const stemStyle = {
     top: `${Math.min(50, dotPercent)}%`,
@@ -31,7 +35,7 @@ export default function TuningKey({ pitchClass, offsetCents, rangeCents }) {
 
   return (
     <Touchable
-      label={`Play ${noteName}, ${Math.round(offsetCents)} cents`}
+      label={`Play ${noteName}, ${offsetText} cents`}
       hitSlop={0}
       onPressIn={() => startPress(pressId, note, DEFAULT_VELOCITY)}
       onPressOut={() => endPress(pressId)}
@@ -41,12 +45,17 @@ export default function TuningKey({ pitchClass, offsetCents, rangeCents }) {
         isPressed && { backgroundColor: colors.selected },
       ]}
     >
+      {showsOffset && (
+        <AppText variant="value" maxFontSizeMultiplier={1} style={styles.text}>
+          {offsetText}
+        </AppText>
+      )}
       <View style={styles.plot}>
         <View style={[styles.axis, { backgroundColor: colors.border }]} />
         <View style={[styles.stem, stemStyle]} />
         <View style={[styles.dot, { top: `${dotPercent}%`, backgroundColor: colors.accent }]} />
       </View>
-      <AppText variant="value" tone={isPressed ? 'accent' : 'muted'} style={styles.name}>
+      <AppText variant="value" tone={isPressed ? 'accent' : 'muted'} style={styles.text}>
         {noteName}
       </AppText>
     </Touchable>
@@ -65,5 +74,5 @@ const styles = StyleSheet.create({
     marginTop: -DOT_SIZE / 2,
     borderRadius: DOT_SIZE / 2,
   },
-  name: { fontSize: 11, textAlign: 'center' },
+  text: { fontSize: 11, textAlign: 'center' },
 });

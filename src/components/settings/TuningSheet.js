@@ -16,7 +16,8 @@ const PITCH_CLASS_ROWS = [
 
 const DESCRIPTIONS = {
   Standard: 'Twelve equal steps to the octave. Hold a note on the chart to hear it.',
-  'Thai 7-tone': 'Seven equal steps on the white keys, as on a ranat. D keeps its usual pitch.',
+  'Thai 7-tone':
+    'Seven equal steps on the white keys, as on a ranat. The chart shows cents from standard.',
 };
 
 // The sheet's title, padding and margins.
@@ -42,7 +43,9 @@ export default function TuningSheet({ onClose }) {
       <View style={[styles.body, isWide && styles.row, { height: bodyHeight }]}>
         <View style={[styles.notes, isLandscapePhone && styles.compactNotes]}>
           <TuningSystemControl />
-          {(!isCustom || bodyHeight >= MIN_HEIGHT_FOR_CHART_AND_KNOBS) && <TuningChart />}
+          {(!isCustom || bodyHeight >= MIN_HEIGHT_FOR_CHART_AND_KNOBS) && (
+            <TuningChart showsOffsets={!isCustom} />
+          )}
           {isCustom &&
             PITCH_CLASS_ROWS.map((pitchClasses) => (
               <View key={pitchClasses[0]} style={styles.row}>

@@ -1,9 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createMemoryStorage } from '../../../dev/memoryStorage.js';
-import {
-  createMemoryDirectory,
-  createMemorySyncDirectory,
-} from '../../../dev/memorySyncDirectory.js';
+import { createMemorySyncDirectory } from '../../../dev/memorySyncDirectory.js';
 import { launchSyncDevice } from '../../../dev/syncDevice.js';
 import { createPatch } from '../../../src/domain/patch.js';
 import { runStoreAction } from '../../../src/stores/createStores.js';
@@ -16,10 +13,6 @@ afterEach(async () => {
     await runStoreAction(stores, 'dispose');
   }
 });
-
-export function createAppGroupDirectory() {
-  return createMemoryDirectory({ uri: 'memory://app-group' });
-}
 
 /**
  * Launches a device that syncs with `cloudDirectory`, if given. Its actions resolve once the sync
