@@ -53,14 +53,14 @@ export function getPresetsByCategory(userPresets, favoritePresetIds, query) {
 }
 
 function splitIntoRows(presets, columnCount) {
-  return Array.from({ length: Math.ceil(presets.length / columnCount) }, (_, rowIndex) => {
-    const rowPresets = presets.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount);
-    return { type: 'presets', key: rowPresets[0].id, presets: rowPresets };
-  });
+  return Array.from({ length: Math.ceil(presets.length / columnCount) }, (_, rowIndex) => ({
+    type: 'presets',
+    presets: presets.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  }));
 }
 
 /**
- * Returns the list rows of `category`, each with a `key` and a `type`: 'presets' for up to
+ * Returns the list rows of `category`, each with a `type`: 'presets' for up to
  * `columnCount` presets and, in ALL_CATEGORY, a 'heading' before each group and 'emptyUser' in place
  * of an empty User group.
  */
@@ -70,11 +70,11 @@ export function getListRows(presetsByCategory, { category, isSearching, columnCo
   }
   return GROUP_ORDER.flatMap((group) => {
     const presets = presetsByCategory.get(group);
-    const heading = { type: 'heading', key: group, group, presetCount: presets.length };
+    const heading = { type: 'heading', group, presetCount: presets.length };
     if (presets.length > 0) {
       return [heading, ...splitIntoRows(presets, columnCount)];
     }
-    return isSearching ? [] : [heading, { type: 'emptyUser', key: 'emptyUser' }];
+    return isSearching ? [] : [heading, { type: 'emptyUser' }];
   });
 }
 

@@ -13,6 +13,10 @@ import Touchable from '../ui/Touchable.js';
 
 const ICON_SIZE = 18;
 
+// A cell that shows another preset usually keeps its icons.
+const MenuIcon = memo(Ellipsis);
+const FavoriteIcon = memo(Star);
+
 function PresetCell({ preset, width }) {
   const { colors } = useTheme();
   const stores = useStores();
@@ -70,7 +74,7 @@ function PresetCell({ preset, width }) {
           onPress={() => stores.presetActions.getState().openPresetMenu(preset)}
           style={styles.iconButton}
         >
-          <Ellipsis size={ICON_SIZE} color={colors.muted} />
+          <MenuIcon size={ICON_SIZE} color={colors.muted} />
         </Touchable>
       )}
       <Touchable
@@ -81,7 +85,7 @@ function PresetCell({ preset, width }) {
         onPress={toggleFavorite}
         style={styles.iconButton}
       >
-        <Star
+        <FavoriteIcon
           size={ICON_SIZE}
           color={isFavorite ? colors.accent : colors.muted}
           fill={isFavorite ? colors.accent : 'none'}

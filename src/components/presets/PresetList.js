@@ -14,6 +14,11 @@ const HEADING_HEIGHT = 32;
 const MAX_LIST_HEIGHT_RATIO = 0.65;
 const LIST_PADDING = SPACING.xs;
 
+/** Keys by position let a search update the mounted rows, which costs less than mounting new ones. */
+function getPositionKey(_, index) {
+  return String(index);
+}
+
 function getRowLayouts(rows, rowHeight) {
   let nextOffset = LIST_PADDING;
   return rows.map(({ type }, index) => {
@@ -93,6 +98,7 @@ export default function PresetList({ presetsByCategory, category, query, columnC
       ref={listRef}
       accessibilityLabel="Sounds"
       data={rows}
+      keyExtractor={getPositionKey}
       renderItem={renderRow}
       getItemLayout={(_, index) => rowLayouts[index]}
       initialNumToRender={Math.ceil((height * MAX_LIST_HEIGHT_RATIO) / rowHeight)}

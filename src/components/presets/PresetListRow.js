@@ -30,8 +30,8 @@ export default function PresetListRow({ row, columnCount, height }) {
   }
   return (
     <View style={[styles.cells, { height }]}>
-      {row.presets.map((preset) => (
-        <PresetCell key={preset.id} preset={preset} width={`${100 / columnCount}%`} />
+      {row.presets.map((preset, columnIndex) => (
+        <PresetCell key={columnIndex} preset={preset} width={`${100 / columnCount}%`} />
       ))}
     </View>
   );
