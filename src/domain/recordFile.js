@@ -2,7 +2,7 @@
 import * as z from 'zod';
 
 import { PRESET_FILE_EXTENSION, PRESET_FORMAT_VERSION } from '../constants/presetLimits.js';
-import { parsePresetFile, PresetFileError, serializePresetFile } from './presetFile.js';
+import { parsePresetFile, serializePresetFile } from './presetFile.js';
 import { compareStrings, isTombstone } from './presetLibrary.js';
 import { TOMBSTONE_SCHEMA } from './presetSchema.js';
 import { getContentKey } from './syncRecord.js';
@@ -33,6 +33,16 @@ export function serializeRecordFile(record) {
     : serializePresetFile([record]);
 }
 
+function parseTombstoneFile(text) {
+  try {
+    // trim() also removes a byte-order mark.
+    const record = TOMBSTONE_FILE_SCHEMA.safeParse(JSON.parse(text.trim())).data?.tombstone;
+    return record ? { record } : { problem: 'unrelated' };
+  } catch {
+    return { problem: 'incomplete' };
+  }
+}
+
 /**
  * Returns `{ record }`, or `{ problem }`: 'incomplete' for text that is not JSON, 'newerVersion',
  * or 'unrelated' for anything else, a preset pack included.
@@ -42,19 +52,8 @@ export function parseRecordFile(fileName, text) {
     const presets = parsePresetFile(fileName, text);
     return presets.length === 1 ? { record: presets[0] } : { problem: 'unrelated' };
   } catch (error) {
-    if (!(error instanceof PresetFileError)) {
-      throw error;
-    }
-    if (error.reason === 'newerVersion') {
-      return { problem: 'newerVersion' };
-    }
-    if (error.cause) {
-      return { problem: 'incomplete' };
-    }
+    return error.reason === 'newerVersion' ? { problem: 'newerVersion' } : parseTombstoneFile(text);
   }
-  // trim() also removes a byte-order mark.
-  const record = TOMBSTONE_FILE_SCHEMA.safeParse(JSON.parse(text.trim())).data?.tombstone;
-  return record ? { record } : { problem: 'unrelated' };
 }
 
 /** Groups `files` (`{ uri, name, record }`) by the id of their record. */

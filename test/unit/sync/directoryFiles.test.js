@@ -58,7 +58,7 @@ describe('file contents', () => {
     ['an invalid tombstone', JSON.stringify({ formatVersion: 1, tombstone: { id: PAD.id } })],
     ['a preset pack', serializePresetFile(buildPresets(2))],
     ['other JSON', 'null'],
-  ])('%s is left alone and changes no preset', async (_, text) => {
+  ])('%s is left alone, changes no preset and does not pause sync', async (_, text) => {
     const device = await launchSyncedDevice();
 
     cloudDirectory.putFile(PAD_FILE_NAME, text);
@@ -66,6 +66,7 @@ describe('file contents', () => {
 
     expect(cloudDirectory.files.get(PAD_FILE_NAME).text).toBe(text);
     expect(device.getPresets()).toEqual([PAD]);
+    expect(device.getSyncState().failure).toBeNull();
   });
 
   test('files in a newer format are counted for the user', async () => {
