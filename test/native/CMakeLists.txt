@@ -3,6 +3,9 @@ project(siang_native_tests LANGUAGES CXX)
 
 set(SANITIZERS "" CACHE STRING "The value of -fsanitize, or empty for none")
 
+# As in the engine: UBSan rejects its objects in code that expects type information.
+add_compile_options(-fno-rtti)
+
 file(GLOB test_sources CONFIGURE_DEPENDS *_test.cpp)
 if(SANITIZERS)
   add_compile_options(-fsanitize=${SANITIZERS} -fno-sanitize-recover=all -g1)
