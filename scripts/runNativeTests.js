@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 import { buildWithCmake, requireCommand } from './cmake/buildWithCmake.js';
 
 // ARM64 fuses multiplications with additions and has its own math library, so rounding differs.
-const MAX_ARM64_DIFFERENCE = 1e-3;
+const MAX_ARM64_DIFFERENCE = 1e-4;
 
 function buildTests(variantName, cmakeOptions = []) {
   const buildDirectory = `build/native-${variantName}`;
