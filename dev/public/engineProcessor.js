@@ -1,4 +1,3 @@
-/* global AudioWorkletProcessor, registerProcessor, sampleRate */
 import { createWasmBinding, instantiateEngineModule } from './wasmBinding.js';
 
 const SNAPSHOTS_PER_SECOND = 60;

@@ -1,4 +1,5 @@
 import { MIN_TOUCH_SIZE } from '../constants/theme.js';
+import { EDGE_MARGIN_RATIO } from './keyGeometry.js';
 import { clampNumber } from './parameterValue.js';
 
 const MIN_WHITE_KEY_WIDTH = 28;
@@ -16,9 +17,9 @@ export function isTempoInHeader({ isWide, width }) {
   return isWide && width < BAR_WITH_TEMPO_MIN_WIDTH;
 }
 
-function getPlayKeysHeight({ height, isWide, isTablet, isShort }) {
+function getPlayKeysHeight({ width, height, isWide, isTablet, isShort }) {
   if (isTablet) {
-    return Math.min(0.36 * height, 320);
+    return Math.min(0.36 * height, 0.32 * width, 320);
   }
   return isWide
     ? (height - LANDSCAPE_CONTROLS_HEIGHT) * (isShort ? 0.55 : 0.6)
@@ -47,7 +48,9 @@ export function getDockLayout(layout, routeName) {
   const playKeysWidth = fullWidth - (isWide ? 2 : 1) * (stripWidth + STRIP_GAP);
   const playRowCount = isWide ? 1 : 3;
   // A portrait row of the 88 keys may end on a black key, which takes part of a white key's width.
-  const rowCapacity = Math.floor(playKeysWidth / MIN_WHITE_KEY_WIDTH - (isWide ? 0 : 0.5));
+  const rowCapacity = Math.floor(
+    playKeysWidth / MIN_WHITE_KEY_WIDTH - (isWide ? 0 : EDGE_MARGIN_RATIO)
+  );
 
   return {
     isHidden: routeName === 'Settings',

@@ -7,6 +7,9 @@ export const KEY_ROW_GAP = 5;
 const BLACK_KEY_WIDTH_RATIO = 0.62;
 const BLACK_KEY_HEIGHT_RATIO = 0.6;
 
+/** The width that a black key adds at a row's edge: its outer half and a rim of ivory. */
+export const EDGE_MARGIN_RATIO = 0.45;
+
 const MIN_VELOCITY = 40;
 const MAX_VELOCITY = 127;
 
@@ -14,7 +17,7 @@ const MAX_VELOCITY = 127;
 function getRowKeys(range, width, height) {
   const whiteNotes = getWhiteNotes(range);
   const [leadingRatio, trailingRatio] = [range.firstNote, range.lastNote].map((note) =>
-    isBlackKey(note) ? BLACK_KEY_WIDTH_RATIO / 2 : 0
+    isBlackKey(note) ? EDGE_MARGIN_RATIO : 0
   );
   const whiteWidth = width / (leadingRatio + whiteNotes.length + trailingRatio);
   const blackWidth = whiteWidth * BLACK_KEY_WIDTH_RATIO;

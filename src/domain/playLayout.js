@@ -17,12 +17,14 @@ export function getPlayLayout(layout) {
   const { width, height, isTablet, isWide, isShort } = layout;
   const isStacked = width <= height;
   if (isTablet) {
-    const cardWidth = clampNumber(0.4 * width, 340, 520);
+    const cardWidth = isStacked ? width : clampNumber(0.4 * width, 340, 520);
     return {
       isStacked,
       hasSecondRow: true,
-      knobSize: Math.round(clampNumber(0.1 * height, 60, Math.min(84, cardWidth / 4 - 16))),
-      cardSize: isStacked ? { height: 0.26 * height } : { width: cardWidth },
+      knobSize: Math.round(
+        clampNumber((isStacked ? 0.075 : 0.1) * height, 60, Math.min(84, cardWidth / 4 - 16))
+      ),
+      cardSize: isStacked ? { height: 0.28 * height } : { width: cardWidth },
     };
   }
   const portraitKnobSize = isShort ? 46 : 56;

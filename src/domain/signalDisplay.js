@@ -8,7 +8,7 @@ export const SILENCE_PEAK = 0.0005;
 // A peak fills this much of the scope's half-height, unless that needs more than the maximum gain.
 const SCOPE_FILL_RATIO = 0.62;
 const MAX_SCOPE_GAIN = 8;
-const SCOPE_GAIN_RISE_PER_FRAME = 1.01;
+const SCOPE_GAIN_RISE_PER_FRAME = 1.02;
 
 /** Returns the filled fraction (0..1) of a meter bar for a linear `peak`, on a decibel scale. */
 export function getMeterFraction(peak) {

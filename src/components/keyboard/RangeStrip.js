@@ -86,7 +86,14 @@ export default function RangeStrip() {
         </View>
         {size && (
           <View style={[styles.window, windowStyle]}>
-            <AppText variant="value" tone="accent" allowFontScaling={false} style={styles.names}>
+            <AppText
+              variant="value"
+              tone="accent"
+              allowFontScaling={false}
+              numberOfLines={1}
+              ellipsizeMode="clip"
+              style={styles.names}
+            >
               {windowWidth < BOTH_NAMES_MIN_WIDTH ? firstName : `${firstName}–${lastName}`}
             </AppText>
           </View>

@@ -8,7 +8,7 @@ export default function Badge({ label, tone }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.badge, { backgroundColor: colors.display, borderColor: colors[tone] }]}>
-      <AppText variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+      <AppText variant="button" tone={tone} numberOfLines={1} style={styles.label}>
         {label}
       </AppText>
     </View>
@@ -17,5 +17,5 @@ export default function Badge({ label, tone }) {
 
 const styles = StyleSheet.create({
   badge: { paddingHorizontal: SPACING.sm, paddingVertical: 1, borderWidth: 1, borderRadius: 10 },
-  label: { fontSize: 10 },
+  label: { fontSize: 11, lineHeight: 16 },
 });

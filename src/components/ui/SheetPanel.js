@@ -36,7 +36,7 @@ export default function SheetPanel({
   const keyboardHeight = useSoftwareKeyboardHeight();
   const backdropStyle = useEntranceStyle(0);
   const panelStyle = useEntranceStyle(SPACING.xl);
-  const isInline = keyboardHeight > 0 && height - keyboardHeight < STACKED_MIN_HEIGHT;
+  const isInline = isWide && keyboardHeight > 0 && height - keyboardHeight < STACKED_MIN_HEIGHT;
   const bottomInset = Math.max(keyboardHeight, insets.bottom);
 
   useAndroidBack(onClose);
@@ -139,7 +139,7 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   body: { flexGrow: 0, flexShrink: 1 },
-  inlineBody: { flex: 3 },
-  inlineFooter: { flex: 2, alignItems: 'center', paddingLeft: 0 },
+  inlineBody: { flexGrow: 3, flexBasis: 0 },
+  inlineFooter: { flexGrow: 2, flexBasis: 0, alignItems: 'center', paddingLeft: 0 },
   content: { paddingHorizontal: SPACING.lg, gap: SPACING.md },
 });
