@@ -98,12 +98,18 @@ test('the JNI bridge defines each external Kotlin function with the same types',
   expect(definedFunctions).toEqual(declaredFunctions);
 });
 
-test.each([
-  'modules/synth-engine/SynthEngine.podspec',
-  'modules/synth-engine/android/CMakeLists.txt',
-])('%s optimizes the engine in every configuration', (filePath) => {
-  expect(readRepositoryFile(filePath)).toMatch(
-    /^\s*(s\.compiler_flags = '|target_compile_options\(siang PRIVATE )-O3 /m
+test('iOS optimizes the engine in every configuration', () => {
+  expect(readRepositoryFile('modules/synth-engine/SynthEngine.podspec')).toMatch(
+    /^ {2}s\.compiler_flags = '-O3 /m
+  );
+});
+
+test('Android optimizes the engine in every configuration', () => {
+  expect(readRepositoryFile('modules/synth-engine/android/CMakeLists.txt')).toContain(
+    'add_subdirectory(../cpp'
+  );
+  expect(readRepositoryFile('modules/synth-engine/cpp/CMakeLists.txt')).toMatch(
+    /^target_compile_options\(siang_engine PRIVATE\s+-O3 /m
   );
 });
 
