@@ -1,8 +1,8 @@
+import { approximate } from '../../support/approximate.js';
 import { getLeftSpectrum } from '../../support/noteRendering.js';
 import { getLargestDifference, getPeak } from '../../support/signalAnalysis.js';
 import { getLevelDb } from '../../support/spectrumAnalysis.js';
 import {
-  approximate,
   BLIP,
   findRiseTimesMs,
   getSpanLevelDb,

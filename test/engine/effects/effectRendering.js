@@ -51,8 +51,3 @@ export function findRiseTimesMs(audio, thresholdRatio = 0.02, windowMs = 1) {
   });
   return riseTimesMs;
 }
-
-/** Matches an array whose numbers are each within `tolerance` of `values`. */
-export function approximate(values, tolerance) {
-  return values.map((value) => expect.closeTo(value, -Math.log10(2 * tolerance)));
-}

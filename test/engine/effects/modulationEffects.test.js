@@ -1,3 +1,4 @@
+import { approximate } from '../../support/approximate.js';
 import { getLeftSpectrum } from '../../support/noteRendering.js';
 import {
   getCorrelation,
@@ -12,7 +13,6 @@ import {
   getLevelDb,
 } from '../../support/spectrumAnalysis.js';
 import {
-  approximate,
   BLIP,
   findRiseTimesMs,
   getSpanLevelDb,

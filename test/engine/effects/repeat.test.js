@@ -1,13 +1,7 @@
 import { createNoteEvents } from '../../../scripts/offline/offlineRenderer.js';
+import { approximate } from '../../support/approximate.js';
 import { createParameterEvent, getPitchAt } from '../../support/noteRendering.js';
-import {
-  approximate,
-  BLIP,
-  findRiseTimesMs,
-  getSpanLevelDb,
-  renderEffect,
-  SINE,
-} from './effectRendering.js';
+import { BLIP, findRiseTimesMs, getSpanLevelDb, renderEffect, SINE } from './effectRendering.js';
 
 // At the default tempo of 120 BPM and the default division of 1/16.
 const SLICE_SECONDS = 0.125;

@@ -1,4 +1,5 @@
 import { MODELS_BY_NAME } from '../../../src/constants/models.js';
+import { approximate } from '../../support/approximate.js';
 import { CLICK_STEP_RATIO, getStepRatio } from '../../support/clickAnalysis.js';
 import {
   createParameterEvent,
@@ -19,7 +20,6 @@ import {
   getSpectralCentroidHz,
   getSpectralFlatness,
 } from '../../support/spectrumAnalysis.js';
-import { approximate } from '../effects/effectRendering.js';
 
 /** Full velocity and a filter envelope that stays at one leave the modulation depth unscaled. */
 function renderFullDepth(model, edit1, edit2, options) {

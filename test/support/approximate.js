@@ -1,0 +1,4 @@
+/** Matches an array whose numbers are each within `tolerance` of `values`. */
+export function approximate(values, tolerance) {
+  return values.map((value) => expect.closeTo(value, -Math.log10(2 * tolerance)));
+}
