@@ -30,7 +30,7 @@ const IMPORT_ZONES = [
 ];
 
 export default defineConfig([
-  globalIgnores(['android/', 'build/', 'ios/', '**/.expo/', '**/dist/']),
+  globalIgnores(['android/', '**/build/', 'ios/', '**/.expo/', '**/dist/']),
   expoConfig,
   {
     rules: {
@@ -75,7 +75,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['benchmarks/**', 'plugins/**', 'scripts/**', 'test/**', '*.config.*'],
+    files: ['benchmarks/**', 'plugins/**', 'scripts/**', 'test/**', '*.config.*', '**/*.cjs'],
     languageOptions: { globals: globals.node },
   },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
