@@ -1,11 +1,11 @@
 /**
- * Connects the browser's MIDI inputs to the simulated `midiDevices`, with hot-plug. Resolves to
- * whether the browser has Web MIDI and allows it.
+ * Connects the browser's MIDI inputs to the simulated `midiDevices`, with hot-plug. Does nothing
+ * if the browser lacks or refuses Web MIDI.
  */
 export async function connectWebMidi(midiDevices) {
   const access = await navigator.requestMIDIAccess?.().catch(() => null);
   if (!access) {
-    return false;
+    return;
   }
 
   function updateInput(input) {
@@ -20,5 +20,4 @@ export async function connectWebMidi(midiDevices) {
 
   access.inputs.forEach(updateInput);
   access.onstatechange = ({ port }) => port.type === 'input' && updateInput(port);
-  return true;
 }

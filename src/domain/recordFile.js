@@ -5,7 +5,7 @@ import { PRESET_FILE_EXTENSION, PRESET_FORMAT_VERSION } from '../constants/prese
 import { parsePresetFile, serializePresetFile } from './presetFile.js';
 import { compareStrings, isTombstone } from './presetLibrary.js';
 import { TOMBSTONE_SCHEMA } from './presetSchema.js';
-import { getContentKey } from './syncRecord.js';
+import { getContentKey, isSameVersion } from './syncRecord.js';
 
 /** A record file is about 2 kB. Larger files are not read. */
 export const MAX_RECORD_FILE_SIZE_BYTES = 64 * 1024;
@@ -84,10 +84,16 @@ export function planFileChange(record, files) {
     .filter((file) => isTombstone(file.record) === isTombstone(record))
     .sort(compareFileNames);
   const deletedFiles = isTombstone(record) ? files.filter((file) => !isTombstone(file.record)) : [];
+  const needsWrite = !targetFile || getContentKey(targetFile.record) !== getContentKey(record);
+  // A duplicate of an unchanged target may be a conflict copy that arrived before the edit that
+  // replaces the target. It would then be the only file of `record`.
+  const obsoleteDuplicates = duplicateFiles.filter(
+    (file) => needsWrite || !isSameVersion(file.record, record)
+  );
   return {
     record,
     targetFile,
-    needsWrite: !targetFile || getContentKey(targetFile.record) !== getContentKey(record),
-    obsoleteFiles: [...duplicateFiles, ...deletedFiles],
+    needsWrite,
+    obsoleteFiles: [...obsoleteDuplicates, ...deletedFiles],
   };
 }

@@ -249,6 +249,13 @@ describe('purchase', () => {
   });
 });
 
+test('in a host, sync, Bluetooth and the purchase point to the Siang app', async () => {
+  await openSettings({ host: {}, entitlements: createSimulatedEntitlements({ mode: 'locked' }) });
+
+  expect(screen.getAllByText(/^Open the Siang app to/)).toHaveLength(3);
+  expect(screen.queryByLabelText(/^(Choose sync folder|Scan|Unlock|Restore purchase)$/)).toBeNull();
+});
+
 test('About opens the licence of a library', async () => {
   const [library] = licenses.libraries;
   await openSettings();

@@ -21,7 +21,7 @@ export default function LicensesSheet({ onClose }) {
       onPress={() => setSelectedLibrary(library)}
       style={[styles.row, { borderColor: colors.border }]}
     >
-      <AppText numberOfLines={2} style={styles.name}>
+      <AppText variant="button" numberOfLines={2} style={styles.name}>
         {library.name}
       </AppText>
       <AppText variant="value" tone="muted">
@@ -63,6 +63,7 @@ export default function LicensesSheet({ onClose }) {
 const styles = StyleSheet.create({
   row: {
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: SPACING.sm,
     borderTopWidth: 1,
     flexDirection: 'row',
     alignItems: 'center',

@@ -88,7 +88,13 @@ describe('conflicts', () => {
     expect(getDeletedFileNames(plan)).toEqual(['file+']);
   });
 
-  test('deletes an identical duplicate of a file without making a copy', () => {
+  test('keeps an identical duplicate, which may be a conflict copy that arrived early', () => {
+    const plan = planRun({ local: [ORIGINAL], remote: [ORIGINAL, ORIGINAL], synced: [ORIGINAL] });
+
+    expect(plan.fileChanges).toEqual([]);
+  });
+
+  test('deletes an identical duplicate with the next edit, without making a copy', () => {
     const plan = planRun({ local: [LATER_EDIT], remote: [ORIGINAL, ORIGINAL], synced: [ORIGINAL] });
 
     expect(plan.conflictCopies).toEqual([]);
