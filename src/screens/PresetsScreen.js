@@ -9,14 +9,22 @@ import PresetSearchField from '../components/presets/PresetSearchField.js';
 import PresetToolbar from '../components/presets/PresetToolbar.js';
 import ScreenHeader from '../components/ScreenHeader.js';
 import Card from '../components/ui/Card.js';
+import { clampNumber } from '../domain/parameterValue.js';
 import { ALL_CATEGORY, getPresetsByCategory } from '../domain/presetBrowser.js';
 import { useAppStore } from '../hooks/useAppStore.js';
 import { useLayout } from '../hooks/useLayout.js';
 
-const SIDEBAR_WIDTH = 208;
-const TABLET_SIDEBAR_WIDTH = 240;
+const SIDEBAR_WIDTH = 240;
 const MIN_COLUMN_WIDTH = 300;
+const MIN_TABLET_COLUMN_WIDTH = 380;
 const MAX_COLUMN_COUNT = 3;
+
+function getColumnCount({ width, isTablet }) {
+  const fittingCount = isTablet
+    ? (width - SIDEBAR_WIDTH) / MIN_TABLET_COLUMN_WIDTH
+    : width / MIN_COLUMN_WIDTH;
+  return clampNumber(Math.floor(fittingCount), 1, MAX_COLUMN_COUNT);
+}
 
 export default function PresetsScreen() {
   const { width, isWide, isTablet, gap } = useLayout();
@@ -40,15 +48,16 @@ export default function PresetsScreen() {
     setSearchText(text);
   }
 
-  const sidebarWidth = isTablet ? TABLET_SIDEBAR_WIDTH : SIDEBAR_WIDTH;
-  const fittingColumnCount = isWide ? Math.floor((width - sidebarWidth) / MIN_COLUMN_WIDTH) : 1;
-
   return (
     <View style={[styles.fill, { gap }]}>
       <ScreenHeader title="Presets" actions={<PresetToolbar />} />
-      <View style={[styles.fill, isWide && styles.row, { gap }]}>
-        <View style={[{ gap }, isWide && { width: sidebarWidth }]}>
-          <PresetSearchField text={searchText} onChangeText={changeSearchText} />
+      <View style={[styles.fill, isTablet && styles.row, { gap }]}>
+        <View style={[isTablet ? styles.sidebar : isWide && styles.row, { gap }]}>
+          <PresetSearchField
+            text={searchText}
+            onChangeText={changeSearchText}
+            style={isWide && !isTablet && styles.inlineSearch}
+          />
           <CategoryPicker
             presetsByCategory={presetsByCategory}
             selectedCategory={category}
@@ -71,7 +80,7 @@ export default function PresetsScreen() {
               presetsByCategory={presetsByCategory}
               category={category}
               query={query}
-              columnCount={Math.min(MAX_COLUMN_COUNT, Math.max(1, fittingColumnCount))}
+              columnCount={getColumnCount({ width, isTablet })}
               isVisible={isFocused}
             />
           )}
@@ -84,5 +93,7 @@ export default function PresetsScreen() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
+  sidebar: { width: SIDEBAR_WIDTH },
+  inlineSearch: { width: 216 },
   listCard: { flex: 1, overflow: 'hidden' },
 });

@@ -119,7 +119,7 @@ export function createPresetActionsStore(services, stores) {
     async exportPresetPack() {
       const { userPresets } = library.getState();
       if (userPresets.length === 0) {
-        showNotice({ message: 'Nothing to export yet. Save a sound first.', tone: 'info' });
+        showNotice({ message: 'Nothing to export yet. Save a sound first.', tone: 'error' });
         return;
       }
       await exportPresets(`Siang sounds ${format(getCurrentTime(), 'yyyy-MM-dd')}`, userPresets);

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { SPACING } from '../../constants/theme.js';
@@ -7,9 +7,9 @@ import { useLayout } from '../../hooks/useLayout.js';
 import Card from '../ui/Card.js';
 import CategoryButton from './CategoryButton.js';
 
-/** A row of chips above the list in portrait, and a sidebar beside it on wide layouts. */
-export default function CategoryPicker({ presetsByCategory, selectedCategory, onSelect }) {
-  const { isWide } = useLayout();
+/** A row of chips above the list or, on a tablet, a sidebar beside it. */
+function CategoryPicker({ presetsByCategory, selectedCategory, onSelect }) {
+  const { isTablet } = useLayout();
   const scrollViewRef = useRef(null);
 
   // A search selects the first category, which may be scrolled out of view.
@@ -24,11 +24,11 @@ export default function CategoryPicker({ presetsByCategory, selectedCategory, on
       ref={scrollViewRef}
       accessibilityRole="radiogroup"
       accessibilityLabel="Group"
-      horizontal={!isWide}
+      horizontal={!isTablet}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={!isWide && styles.chips}
-      contentContainerStyle={isWide ? styles.sidebarContent : styles.chipsContent}
+      style={!isTablet && styles.chips}
+      contentContainerStyle={isTablet ? styles.sidebarContent : styles.chipsContent}
     >
       {[...presetsByCategory].map(([category, presets]) => (
         <CategoryButton
@@ -36,19 +36,21 @@ export default function CategoryPicker({ presetsByCategory, selectedCategory, on
           category={category}
           presetCount={presets.length}
           isSelected={category === selectedCategory}
-          isChip={!isWide}
+          isChip={!isTablet}
           onSelect={onSelect}
         />
       ))}
     </ScrollView>
   );
-  return isWide ? <Card style={styles.sidebar}>{scrollView}</Card> : scrollView;
+  return isTablet ? <Card style={styles.sidebar}>{scrollView}</Card> : scrollView;
 }
+
+export default memo(CategoryPicker);
 
 const styles = StyleSheet.create({
   sidebar: { flex: 1, overflow: 'hidden' },
   sidebarContent: { padding: SPACING.xs },
   // The padding keeps each chip's extended touch target inside the scroll view.
   chips: { flexGrow: 0, marginVertical: -SPACING.xs },
-  chipsContent: { paddingVertical: SPACING.xs, gap: SPACING.sm },
+  chipsContent: { paddingVertical: SPACING.xs, alignItems: 'center', gap: SPACING.sm },
 });

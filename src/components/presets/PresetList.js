@@ -44,7 +44,7 @@ function getRevealingOffset(rowLayout, viewport) {
 /** The virtualized list. It keeps the loaded preset in view, and starts a search at the top. */
 export default function PresetList({ presetsByCategory, category, query, columnCount, isVisible }) {
   const { height } = useLayout();
-  const loadedPresetId = useAppStore('patch', (state) => state.preset.id);
+  const loadedPreset = useAppStore('patch', (state) => state.preset);
   const listRef = useRef(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
   const rowHeight = getListRowHeight();
@@ -56,7 +56,7 @@ export default function PresetList({ presetsByCategory, category, query, columnC
   );
   const rowLayouts = useMemo(() => getRowLayouts(rows, rowHeight), [rows, rowHeight]);
   const loadedRowIndex = rows.findIndex(({ presets }) =>
-    presets?.some(({ id }) => id === loadedPresetId)
+    presets?.some(({ id }) => id === loadedPreset.id)
   );
 
   function revealLoadedRow() {
@@ -80,7 +80,7 @@ export default function PresetList({ presetsByCategory, category, query, columnC
   });
   const followLoadedPreset = useEffectEvent(revealLoadedRow);
   useEffect(() => resetScrollPosition(), [query]);
-  useEffect(() => followLoadedPreset(), [loadedPresetId, columnCount, isVisible]);
+  useEffect(() => followLoadedPreset(), [loadedPreset, columnCount, isVisible]);
 
   const renderRow = useCallback(
     ({ item: row }) => (

@@ -8,7 +8,7 @@ import { useAppStore } from '../../hooks/useAppStore.js';
 import IconButton from '../ui/IconButton.js';
 import TextField from '../ui/TextField.js';
 
-export default function PresetSearchField({ text, onChangeText }) {
+export default function PresetSearchField({ text, onChangeText, style }) {
   const userPresets = useAppStore('library', (state) => state.userPresets);
   return (
     <TextField
@@ -20,6 +20,7 @@ export default function PresetSearchField({ text, onChangeText }) {
       onChangeText={onChangeText}
       autoCapitalize="none"
       returnKeyType="search"
+      style={style}
       trailing={
         text !== '' && (
           <IconButton

@@ -1,5 +1,6 @@
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
+import { memo } from 'react';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useStores } from '../../hooks/useStores.js';
 import Button from '../ui/Button.js';
@@ -8,7 +9,7 @@ import IconButton from '../ui/IconButton.js';
 // On a narrower wide layout, labelled buttons do not fit beside the header's tabs.
 const LABELLED_MIN_WIDTH = 640;
 
-export default function PresetToolbar() {
+function PresetToolbar() {
   const { width, isWide } = useLayout();
   const actions = useStores().presetActions.getState();
   const importProps = { label: 'Import', onPress: actions.importPickedFiles };
@@ -35,3 +36,5 @@ export default function PresetToolbar() {
     </>
   );
 }
+
+export default memo(PresetToolbar);
