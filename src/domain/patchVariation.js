@@ -9,14 +9,15 @@ import {
 import { getPatchValue, setPatchValue } from './patch.js';
 
 /** The largest change of one parameter, as a fraction of its knob travel. */
-export const MAX_VARIATION = 0.12;
-const MAX_SECONDARY_VARIATION = 0.06;
+export const MAX_VARIATION = 0.1;
+const MAX_SECONDARY_VARIATION = 0.05;
 
 // These change the timbre of every patch.
-const PRIMARY_PATHS = ['edit1', 'edit2', 'cutoff'];
+const PRIMARY_PATHS = ['edit1', 'edit2'];
 
 // These change only when they are in use: a value of zero is a decision, such as an instant attack.
 const SECONDARY_PATHS = [
+  'cutoff',
   'glide',
   'width',
   'drive',

@@ -12,16 +12,18 @@ import ModelGrid from './ModelGrid.js';
 import ModelScope from './ModelScope.js';
 
 const SHARED_KNOB_PATHS = [...TONE_KNOB_PATHS, ...VOICE_KNOB_PATHS];
+const FULL_SIZE_MIN_WIDTH = 1040;
 
 /** The Source panel on a large screen, where every model and every knob is visible at once. */
 export default function SourceOverview() {
   const { gap } = useLayout();
-  const { sectionDirection } = usePanelLayout();
+  const { size, sectionDirection } = usePanelLayout();
   const modelName = useParameterValue('model');
   const labelsByPath = Object.fromEntries(
     MODEL_KNOB_PATHS.map((path) => [path, getKnobParameter(path, modelName).name])
   );
   const isRow = sectionDirection === 'row';
+  const isNarrow = isRow && size.width < FULL_SIZE_MIN_WIDTH;
 
   return (
     <View style={[styles.fill, { flexDirection: sectionDirection, gap }]}>
@@ -47,7 +49,8 @@ export default function SourceOverview() {
             paths={SHARED_KNOB_PATHS}
             tone="accent"
             knobsPerRow={SHARED_KNOB_PATHS.length}
-            dialSize={58}
+            dialSize={isNarrow ? 48 : 58}
+            isNarrow={isNarrow}
           />
         </Card>
       </View>
@@ -58,7 +61,7 @@ export default function SourceOverview() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   card: { padding: SPACING.md, gap: SPACING.sm },
-  sideModelCard: { width: '41%' },
+  sideModelCard: { width: '41%', minWidth: 436 },
   scopeCard: { flex: 1, flexDirection: 'row' },
   modelKnobs: { width: 264 },
   sharedKnobCard: { paddingVertical: SPACING.md, paddingHorizontal: SPACING.xs },

@@ -47,7 +47,7 @@ export default function ParameterKnob({
   const playTick = useHaptics();
   const [dragMode, setDragMode] = useState(null);
   const [isEnteringValue, setIsEnteringValue] = useState(false);
-  const openValueEntry = useCallback(() => setIsEnteringValue(true), []);
+  const openValueEntry = useCallback(() => setIsEnteringValue(true), [setIsEnteringValue]);
 
   const gesture = useMemo(
     () =>
