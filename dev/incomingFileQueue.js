@@ -1,19 +1,16 @@
+import { createEmitter } from './emitter.js';
+
 /** Stands in for the native queue of files that other apps hand over. */
 export function createIncomingFileQueue() {
   const queuedFiles = [];
-  const listeners = new Set();
+  const { subscribe, emit } = createEmitter();
 
   return {
-    async takeIncomingFiles() {
-      return queuedFiles.splice(0);
-    },
-    subscribeToIncomingFiles(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribeToIncomingFiles: subscribe,
+    takeIncomingFiles: async () => queuedFiles.splice(0),
     receiveFiles(files) {
       queuedFiles.push(...files);
-      listeners.forEach((listener) => listener());
+      emit();
     },
   };
 }

@@ -2,6 +2,7 @@ import Save from 'lucide-react-native/icons/save';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Star from 'lucide-react-native/icons/star';
 import { ScrollView, StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
 import { formatCount } from '../../domain/formatCount.js';
 import { EMPTY_USER_GROUP_TEXT, FAVORITES_CATEGORY } from '../../domain/presetBrowser.js';
 import { useLayout } from '../../hooks/useLayout.js';
@@ -57,11 +58,12 @@ export default function PresetListEmptyState({
   const hasRoomForIcon = isTablet || !isWide;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <EmptyState icon={hasRoomForIcon ? icon : undefined} {...content} />
+      <EmptyState icon={hasRoomForIcon ? icon : undefined} {...content} style={styles.emptyState} />
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
+  emptyState: { paddingVertical: SPACING.xs },
 });

@@ -3,16 +3,14 @@ import { getNameError, isNameInUse, normalizeName } from '../../domain/presetNam
 import { useAppStore } from '../../hooks/useAppStore.js';
 import { useNameDraft } from '../../hooks/useNameDraft.js';
 import { useStores } from '../../hooks/useStores.js';
-import Button from '../ui/Button.js';
-import Sheet from '../ui/Sheet.js';
-import PresetNameField from './PresetNameField.js';
+import PresetNameSheet from './PresetNameSheet.js';
 
 export default function RenameSheet({ preset }) {
   const { closeDialog, renamePreset } = useStores().presetActions.getState();
   const userPresets = useAppStore('library', (state) => state.userPresets);
-  const { text, setText, dismissSheet } = useNameDraft(`rename:${preset.id}`, preset.name);
+  const draft = useNameDraft(`rename:${preset.id}`, preset.name);
 
-  const name = normalizeName(text);
+  const name = normalizeName(draft.text);
   const isInUse = isNameInUse(userPresets, name, preset.id);
   const error = getNameError(name) ?? (isInUse ? REFUSAL_MESSAGES.nameInUse : null);
 
@@ -25,23 +23,13 @@ export default function RenameSheet({ preset }) {
   }
 
   return (
-    <Sheet
+    <PresetNameSheet
       title="Rename sound"
-      onClose={dismissSheet}
-      footer={
-        <>
-          <Button label="Cancel" isLarge onPress={closeDialog} />
-          <Button label="Rename" variant="primary" isLarge onPress={submitName} />
-        </>
-      }
-    >
-      <PresetNameField
-        text={text}
-        onChangeText={setText}
-        onSubmit={submitName}
-        error={error}
-        hint={`Now called “${preset.name}”.`}
-      />
-    </Sheet>
+      submitLabel="Rename"
+      draft={draft}
+      error={error}
+      hint={`Now called “${preset.name}”.`}
+      onSubmit={submitName}
+    />
   );
 }

@@ -9,20 +9,20 @@ import { useNameDraft } from '../../hooks/useNameDraft.js';
 import { useStores } from '../../hooks/useStores.js';
 import Button from '../ui/Button.js';
 import Sheet from '../ui/Sheet.js';
-import PresetNameField from './PresetNameField.js';
+import PresetNameSheet from './PresetNameSheet.js';
 import SheetMessage from './SheetMessage.js';
 
 export default function SaveSheet() {
-  const { closeDialog, saveCurrentPatch } = useStores().presetActions.getState();
+  const { saveCurrentPatch } = useStores().presetActions.getState();
   const loadedPreset = useAppStore('patch', (state) => state.preset);
   const lowNote = useAppStore('keyboard', (state) => state.lowNote);
   const userPresets = useAppStore('library', (state) => state.userPresets);
   const initialText = loadedPreset.isFactory ? '' : loadedPreset.name;
-  const { text, setText, dismissSheet } = useNameDraft(`save:${loadedPreset.id}`, initialText);
+  const draft = useNameDraft(`save:${loadedPreset.id}`, initialText);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const name = normalizeName(text);
+  const name = normalizeName(draft.text);
   const existingPreset = findPresetByName(userPresets, name);
   const hasRoom = existingPreset || userPresets.length < MAX_USER_PRESET_COUNT;
   const error = getNameError(name) ?? (hasRoom ? null : REFUSAL_MESSAGES.libraryFull);
@@ -75,23 +75,13 @@ export default function SaveSheet() {
   }
 
   return (
-    <Sheet
+    <PresetNameSheet
       title="Save sound"
-      onClose={dismissSheet}
-      footer={
-        <>
-          <Button label="Cancel" isLarge onPress={closeDialog} />
-          <Button label="Save" variant="primary" isLarge onPress={submitName} />
-        </>
-      }
-    >
-      <PresetNameField
-        text={text}
-        onChangeText={setText}
-        onSubmit={submitName}
-        error={hasSubmitted || name !== '' ? error : null}
-        hint={getHint()}
-      />
-    </Sheet>
+      submitLabel="Save"
+      draft={draft}
+      error={hasSubmitted || name !== '' ? error : null}
+      hint={getHint()}
+      onSubmit={submitName}
+    />
   );
 }
