@@ -197,6 +197,7 @@ export const PLUCK_AND_MALLET_PRESETS = [
           params: { decayTimeSeconds: 4, roomSize: 0.9, dampingCutoffHz: 5500, preDelayMs: 35 },
         },
       ],
+      output: 1,
       keyboardLowNote: 48,
     },
   },

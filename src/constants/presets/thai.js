@@ -109,7 +109,7 @@ export const THAI_PRESETS = [
           params: { decayTimeSeconds: 1.9, dampingCutoffHz: 6500, preDelayMs: 20 },
         },
       ],
-      output: -0.5,
+      output: 1,
       keyboardLowNote: 60,
     },
   },
