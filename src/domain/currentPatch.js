@@ -1,7 +1,9 @@
 import * as z from 'zod';
+import { PATCH_PARAMETERS } from '../constants/parameters.js';
 import { FACTORY_PRESETS, INIT_PRESET } from './factoryPresets.js';
-import { arePatchesEqual } from './patch.js';
-import { PATCH_SCHEMA, PRESET_SCHEMA } from './presetSchema.js';
+import { arePatchesEqual, INIT_PATCH, setPatchValue } from './patch.js';
+import { getProgramPresets } from './presetLibrary.js';
+import { createUserPreset, PATCH_SCHEMA, PRESET_SCHEMA } from './presetSchema.js';
 
 const FIRST_LAUNCH_PRESET_NAME = 'Rainy Window';
 
@@ -32,4 +34,20 @@ export function fromStoredCurrentPatch({ presetId, userPreset, editedPatch }, us
   const candidates = userPreset ? [...userPresets, userPreset] : FACTORY_PRESETS;
   const preset = candidates.find(({ id }) => id === presetId) ?? INIT_PRESET;
   return { preset, patch: editedPatch ?? preset.patch };
+}
+
+/**
+ * Returns the preset and patch of a host's project. A preset that the library lacks, because it was
+ * deleted or the project came from another device, keeps the name that the project stores.
+ */
+export function fromHostState({ presetId, presetName }, valuesByPath, userPresets) {
+  const patch = PATCH_PARAMETERS.reduce(
+    (partialPatch, { path }) => setPatchValue(partialPatch, path, valuesByPath[path]),
+    INIT_PATCH
+  );
+  const unlistedPreset = presetName
+    ? createUserPreset({ id: presetId, name: presetName, patch })
+    : INIT_PRESET;
+  const preset = getProgramPresets(userPresets).find(({ id }) => id === presetId);
+  return { preset: preset ?? unlistedPreset, patch };
 }

@@ -19,7 +19,6 @@ function createPatchControl(store, path) {
   };
 }
 
-/** Performance rows have no undo history, so their gestures need no boundaries. */
 function createPerformanceControl(store, path) {
   const setValue = (value) => store.getState().setParameter(path, value);
   return {
@@ -28,6 +27,8 @@ function createPerformanceControl(store, path) {
     getValue: () => getNestedValue(store.getState(), path),
     setValue,
     resetValue: () => setValue(getParameter(path).defaultValue),
+    beginGesture: () => store.getState().beginGesture(path),
+    endGesture: () => store.getState().endGesture(path),
   };
 }
 

@@ -1,9 +1,20 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { initializeStores, runStoreAction } from '../stores/createStores.js';
+import { useServices } from './useServices.js';
+
+/** An extension has no app state; its editor is in the foreground while the host shows it. */
+function subscribeToForeground(host, listener) {
+  if (host) {
+    return host.subscribeToVisibility(listener);
+  }
+  const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
+  return () => subscription.remove();
+}
 
 /** Starts `stores`, tells them about foreground changes, and returns whether they have started. */
 export function useStoreLifecycle(stores) {
+  const { host } = useServices();
   const [startup, setStartup] = useState({ isReady: false, error: null });
 
   useEffect(() => {
@@ -11,19 +22,19 @@ export function useStoreLifecycle(stores) {
       () => setStartup({ isReady: true, error: null }),
       (error) => setStartup({ isReady: false, error })
     );
-    const subscription = AppState.addEventListener('change', (appState) => {
+    const unsubscribe = subscribeToForeground(host, (isInForeground) => {
       initialization.then(() =>
-        runStoreAction(stores, appState === 'active' ? 'handleForeground' : 'flush')
+        runStoreAction(stores, isInForeground ? 'handleForeground' : 'flush')
       );
     });
     return () => {
-      subscription.remove();
+      unsubscribe();
       initialization.then(() => {
         runStoreAction(stores, 'flush');
         runStoreAction(stores, 'dispose');
       });
     };
-  }, [stores]);
+  }, [host, stores]);
 
   if (startup.error) {
     throw startup.error;

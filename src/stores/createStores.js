@@ -1,6 +1,7 @@
 import { createAudioStore } from './audioStore.js';
 import { createBluetoothStore } from './bluetoothStore.js';
 import { createEntitlementStore } from './entitlementStore.js';
+import { createHostStore } from './hostStore.js';
 import { createKeyboardStore } from './keyboardStore.js';
 import { createLibraryStore } from './libraryStore.js';
 import { createMidiStore } from './midiStore.js';
@@ -21,6 +22,7 @@ const STORE_FACTORIES = {
   entitlement: createEntitlementStore,
   library: createLibraryStore,
   patch: createPatchStore,
+  host: createHostStore,
   performance: createPerformanceStore,
   keyboard: createKeyboardStore,
   presetActions: createPresetActionsStore,

@@ -15,7 +15,8 @@ const MAX_CC_VALUE = 127;
 
 /**
  * MIDI devices, mappings and MIDI Learn. MIDI bytes go straight into the engine, which applies the
- * mappings; this store polls it once a frame for what to display.
+ * mappings; this store polls it once a frame for what to display. In a host the mappings belong to
+ * the project, so they are read from the audio unit and not stored.
  *
  * `learn` is null, `{ path, status: 'waiting' }`, or `{ path, status: 'bound', mapping,
  * previousParamPath }`, where `previousParamPath` names the knob that the CC was moved from.
@@ -36,7 +37,16 @@ export function createMidiStore({ engine, midiDevices, storage, createId, host }
     function updatePolling() {
       const { isLatchEnabled, arpeggiator } = stores.performance.getState();
       const hasMidiInput = Boolean(host) || get().devices.length > 0;
-      poller.setEnabled(hasMidiInput || isLatchEnabled || arpeggiator.isEnabled);
+      const canChange = hasMidiInput || isLatchEnabled || arpeggiator.isEnabled;
+      poller.setEnabled(canChange && !stores.host.getState().isEditorHidden);
+    }
+
+    /** A prompt that nobody sees would keep the engine from applying any mapping. */
+    function followEditorVisibility({ isEditorHidden }) {
+      if (isEditorHidden) {
+        get().cancelLearn();
+      }
+      updatePolling();
     }
 
     function applyMappings(mappings) {
@@ -46,11 +56,19 @@ export function createMidiStore({ engine, midiDevices, storage, createId, host }
 
     function saveMappings(mappings) {
       applyMappings(mappings);
-      return storedMappings.write(mappings);
+      return host ? Promise.resolve(true) : storedMappings.write(mappings);
+    }
+
+    function adoptHostMappings() {
+      set({ mappings: host.getState().mappings.map((fields) => ({ id: createId(), ...fields })) });
     }
 
     /** Mappings learned while the stored ones were unreadable are added on top of them. */
     async function loadMappings() {
+      if (host) {
+        adoptHostMappings();
+        return;
+      }
       if (storedMappings.isReadable()) {
         return;
       }
@@ -89,6 +107,9 @@ export function createMidiStore({ engine, midiDevices, storage, createId, host }
 
     function handleEngineChanges(changes) {
       const { learn } = get();
+      if (changes.hasHostStateChanged) {
+        adoptHostMappings();
+      }
       if (changes.controlChange && learn?.status === 'waiting') {
         bindController(learn.path, changes.controlChange);
       }
@@ -126,6 +147,7 @@ export function createMidiStore({ engine, midiDevices, storage, createId, host }
           engine.subscribe(handleEngineChanges),
           midiDevices.subscribe(handleDeviceChange),
           stores.performance.subscribe(updatePolling),
+          stores.host.subscribe(followEditorVisibility),
         ];
         handleDeviceChange({ devices: midiDevices.getDevices() });
       },

@@ -1,10 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import {
-  CURRENT_PATCH_SCHEMA,
-  FIRST_LAUNCH_PRESET,
-  fromStoredCurrentPatch,
-  toStoredCurrentPatch,
-} from '../domain/currentPatch.js';
+import { FIRST_LAUNCH_PRESET } from '../domain/currentPatch.js';
 import { EMPTY_HISTORY, recordStep, redoStep, undoStep } from '../domain/editHistory.js';
 import { isPatchPath } from '../domain/knob.js';
 import { getParameter } from '../domain/parameterValue.js';
@@ -16,9 +11,9 @@ import {
   setPatchValue,
 } from '../domain/patch.js';
 import { createPatchVariation } from '../domain/patchVariation.js';
-import { createStoredValue } from './storedValue.js';
+import { createCurrentPatchStorage } from './currentPatchStorage.js';
 
-/** Changes from MIDI or a host form one undo step until they pause for this long. */
+/** Changes from a MIDI controller form one undo step until they pause for this long. */
 export const CONTROLLER_STEP_TIMEOUT_MS = 1000;
 
 /** Returns the patch that the engine plays and the controls show. */
@@ -41,15 +36,10 @@ function applyParameterChanges(patch, changes) {
 /**
  * The loaded preset and its edit. `patch` is the edit even during Compare, and any change ends
  * Compare. The engine receives each change before the state does, so sound never waits for a render.
+ * In a host the patch belongs to the project: nothing is stored, and only the user writes to it.
  */
-export function createPatchStore({ engine, storage, getCurrentTime }, { notice, library }) {
-  const storedPatch = createStoredValue({
-    storage,
-    notice,
-    key: 'currentPatch',
-    schema: CURRENT_PATCH_SCHEMA,
-    label: 'your unsaved sound',
-  });
+export function createPatchStore({ engine, storage, getCurrentTime, host }, { notice, library }) {
+  const storedPatch = createCurrentPatchStorage(storage, { notice, library });
   const gesturePaths = new Set();
   let history = EMPTY_HISTORY;
   // The history and patch from before the step that the running gesture or controller extends.
@@ -74,15 +64,25 @@ export function createPatchStore({ engine, storage, getCurrentTime }, { notice, 
       });
     }
 
-    /** Applies `snapshot`, which holds a patch and, when it changes the loaded preset, that preset. */
-    function applySnapshot({ preset, patch }) {
+    /** A snapshot holds a patch and, when it changes the loaded preset, that preset. */
+    function showSnapshot({ preset, patch }) {
       openStep = null;
-      engine.loadPatch(patch);
       const presetChanges = preset && {
         preset: getLatestPreset(preset),
         loadCount: get().loadCount + 1,
       };
       updateState({ ...presetChanges, patch, isComparing: false });
+    }
+
+    function applySnapshot(snapshot) {
+      engine.loadPatch(snapshot.patch);
+      showSnapshot(snapshot);
+    }
+
+    function recordPresetLoad({ preset, patch }) {
+      if (preset.id !== get().preset.id || !arePatchesEqual(patch, get().patch)) {
+        history = recordStep(history, { preset: get().preset, patch: get().patch });
+      }
     }
 
     function replacePatch(patch) {
@@ -130,6 +130,11 @@ export function createPatchStore({ engine, storage, getCurrentTime }, { notice, 
       if (changes.length === 0 || (patch === get().patch && !get().isComparing)) {
         return;
       }
+      // Automation is replayed on every pass, so it is not an edit to undo.
+      if (host) {
+        updateState({ patch });
+        return;
+      }
       if (getCurrentTime() - lastControllerChangeMs > CONTROLLER_STEP_TIMEOUT_MS) {
         closeStepUnlessInGesture();
       }
@@ -143,29 +148,23 @@ export function createPatchStore({ engine, storage, getCurrentTime }, { notice, 
       const latestPreset = getLatestPreset(preset);
       if (arePatchesEqual(latestPreset.patch, preset.patch)) {
         updateState({ preset: latestPreset });
-      } else if (canCompare) {
+      } else if (canCompare || host) {
         get().markSaved(latestPreset);
       } else {
         applySnapshot({ preset: latestPreset, patch: latestPreset.patch });
       }
     }
 
-    function storeCurrentPatch(state, previousState) {
-      const hasChanged =
-        state.patch !== previousState.patch || state.preset !== previousState.preset;
-      if (hasChanged && storedPatch.isReadable()) {
-        storedPatch.writeDebounced(toStoredCurrentPatch(state));
-      }
-    }
-
     async function restoreCurrentPatch() {
-      const storedValue = await storedPatch.read();
-      if (get().canUndo) {
-        storeCurrentPatch(get(), {});
+      if (host || storedPatch.isReadable()) {
         return;
       }
-      const { userPresets } = library.getState();
-      applySnapshot(storedValue ? fromStoredCurrentPatch(storedValue, userPresets) : get());
+      const snapshot = await storedPatch.read();
+      if (get().canUndo) {
+        storedPatch.storeChange(get());
+      } else {
+        applySnapshot(snapshot ?? get());
+      }
     }
 
     return {
@@ -183,7 +182,7 @@ export function createPatchStore({ engine, storage, getCurrentTime }, { notice, 
       async initialize() {
         await restoreCurrentPatch();
         unsubscribers = [
-          store.subscribe(storeCurrentPatch),
+          store.subscribe(storedPatch.storeChange),
           engine.subscribe(mirrorEngineChanges),
           library.subscribe((state, previousState) => {
             if (state.userPresets !== previousState.userPresets) {
@@ -197,18 +196,19 @@ export function createPatchStore({ engine, storage, getCurrentTime }, { notice, 
         return storedPatch.flush();
       },
       flush: storedPatch.flush,
-      async handleForeground() {
-        if (!storedPatch.isReadable()) {
-          await restoreCurrentPatch();
-        }
-      },
+      handleForeground: restoreCurrentPatch,
 
       loadPreset(preset) {
-        const { preset: loadedPreset, patch } = get();
-        if (preset.id !== loadedPreset.id || !arePatchesEqual(preset.patch, patch)) {
-          history = recordStep(history, { preset: loadedPreset, patch });
-        }
+        recordPresetLoad({ preset, patch: preset.patch });
         applySnapshot({ preset, patch: preset.patch });
+      },
+
+      /** Shows a preset and patch that a host has already put into the engine. */
+      adoptSnapshot(snapshot, { isUndoable }) {
+        if (isUndoable) {
+          recordPresetLoad(snapshot);
+        }
+        showSnapshot(snapshot);
       },
 
       /** Makes `preset` the loaded one, and leaves the edit and its history unchanged. */
@@ -252,9 +252,11 @@ export function createPatchStore({ engine, storage, getCurrentTime }, { notice, 
         setComparing(false);
         closeStepUnlessInGesture();
         gesturePaths.add(path);
+        host?.setParameterTouched(path, true);
       },
       endGesture(path) {
         gesturePaths.delete(path);
+        host?.setParameterTouched(path, false);
         closeStepUnlessInGesture();
       },
 

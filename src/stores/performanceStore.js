@@ -95,6 +95,9 @@ export function createPerformanceStore({ engine, getCurrentTime, host }, { setti
         }
       },
 
+      beginGesture: (path) => host?.setParameterTouched(path, true),
+      endGesture: (path) => host?.setParameterTouched(path, false),
+
       stepTempo(stepCount) {
         get().setParameter('tempo', get().tempo + stepCount * TEMPO_STEP_BPM);
       },

@@ -3,16 +3,19 @@ import { createStore } from 'zustand/vanilla';
 import { DEFAULT_SETTINGS, SETTINGS_SCHEMA } from '../domain/settingsSchema.js';
 import { createStoredValue } from './storedValue.js';
 
+const STORAGE_KEY = 'settings';
+
 export function createSettingsStore({ storage }, { notice }) {
   const storedSettings = createStoredValue({
     storage,
     notice,
-    key: 'settings',
+    key: STORAGE_KEY,
     schema: SETTINGS_SCHEMA,
     label: 'your settings',
   });
   // Changes made before a successful read; they are applied on top of what it returns.
   let unmergedChanges = {};
+  let unsubscribe;
 
   return createStore((set, get) => {
     function scheduleWrite() {
@@ -39,6 +42,13 @@ export function createSettingsStore({ storage }, { notice }) {
       }
     }
 
+    /** Plug-in editors share their settings, and each would otherwise undo the others' changes. */
+    async function followOtherWriter(key) {
+      if (key === STORAGE_KEY) {
+        set({ ...(await storedSettings.read()) });
+      }
+    }
+
     function updateSettings(changes) {
       set(changes);
       if (storedSettings.isReadable()) {
@@ -50,7 +60,11 @@ export function createSettingsStore({ storage }, { notice }) {
 
     return {
       ...DEFAULT_SETTINGS,
-      initialize: loadSettings,
+      initialize() {
+        unsubscribe = storage.subscribe?.(followOtherWriter);
+        return loadSettings();
+      },
+      dispose: () => unsubscribe?.(),
       handleForeground: loadSettings,
       updateSettings,
 

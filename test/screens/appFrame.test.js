@@ -5,6 +5,7 @@ import { createEmitter } from '../../dev/emitter.js';
 import { createMemoryStorage } from '../../dev/memoryStorage.js';
 import { THEMES } from '../../src/constants/theme.js';
 import { createTestServices } from '../support/createTestServices.js';
+import { createFakeHost } from '../support/fakeHost.js';
 import { createKeyboardFingers } from '../support/keyboardGestures.js';
 import {
   fireLayout,
@@ -114,7 +115,7 @@ describe('the layout', () => {
   });
 
   test('can hide the keys in a host', async () => {
-    await renderApp({ services: { host: {} }, size: { width: 1024, height: 335 } });
+    await renderApp({ services: { host: createFakeHost() }, size: { width: 1024, height: 335 } });
 
     fireEvent.press(screen.getByLabelText('Show keyboard'));
 

@@ -6,6 +6,7 @@ import { VIRTUAL_CONTROLLER } from '../../dev/simulatedMidiDevices.js';
 import licenses from '../../src/constants/licenses.json';
 import { THEMES } from '../../src/constants/theme.js';
 import { SCAN_DURATION_MS } from '../../src/stores/bluetoothStore.js';
+import { createFakeHost } from '../support/fakeHost.js';
 import { dragKnob, longPressKnob } from '../support/knobGestures.js';
 import { createRealEngine } from '../support/realEngine.js';
 import { openTab, renderApp, setAppState } from '../support/renderApp.js';
@@ -250,7 +251,10 @@ describe('purchase', () => {
 });
 
 test('in a host, sync, Bluetooth and the purchase point to the Siang app', async () => {
-  await openSettings({ host: {}, entitlements: createSimulatedEntitlements({ mode: 'locked' }) });
+  await openSettings({
+    host: createFakeHost(),
+    entitlements: createSimulatedEntitlements({ mode: 'locked' }),
+  });
 
   expect(screen.getAllByText(/^Open the Siang app to/)).toHaveLength(3);
   expect(screen.queryByLabelText(/^(Choose sync folder|Scan|Unlock|Restore purchase)$/)).toBeNull();

@@ -10,10 +10,7 @@ const DRAG_THRESHOLD = 2;
 export default function GraphDragArea({ handles, area, onActiveChange }) {
   const { patch } = useStores();
   const gestureId = `${handles[0].xAxis.path} graph`;
-  const drag = useMemo(
-    () => createGraphDrag(patch, gestureId, onActiveChange),
-    [patch, gestureId, onActiveChange]
-  );
+  const drag = useMemo(() => createGraphDrag(patch, onActiveChange), [patch, onActiveChange]);
   const gesture = useMemo(
     () =>
       Gesture.Pan()

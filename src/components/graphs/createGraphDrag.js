@@ -1,14 +1,15 @@
 import { findNearestHandle, getHandleChanges } from '../../domain/graphs/graphDrag.js';
 
 /**
- * Returns the callbacks of a graph's pan gesture, which is the undo step `gestureId`.
+ * Returns the callbacks of a graph's pan gesture, which is one undo step.
  * `onActiveChange` receives the x path of the dragged handle, or null when the drag ends.
  */
-export function createGraphDrag(patchStore, gestureId, onActiveChange) {
+export function createGraphDrag(patchStore, onActiveChange) {
   let geometry;
   let touchDownPoint;
   let handle;
   let startPatch;
+  let draggedPaths = [];
 
   function handleMove({ x, y }) {
     const offset = { x: x - touchDownPoint.x, y: y - touchDownPoint.y };
@@ -26,14 +27,15 @@ export function createGraphDrag(patchStore, gestureId, onActiveChange) {
       handle = findNearestHandle(geometry.handles, touchDownPoint, geometry.area);
     },
     handleStart(event) {
-      patchStore.getState().beginGesture(gestureId);
+      draggedPaths = [handle.xAxis, handle.yAxis].filter(Boolean).map(({ path }) => path);
+      draggedPaths.forEach((path) => patchStore.getState().beginGesture(path));
       startPatch = patchStore.getState().patch;
       handleMove(event);
       onActiveChange(handle.xAxis.path);
     },
     handleMove,
     handleEnd() {
-      patchStore.getState().endGesture(gestureId);
+      draggedPaths.splice(0).forEach((path) => patchStore.getState().endGesture(path));
       onActiveChange(null);
     },
   };

@@ -45,14 +45,14 @@ function createKnobHandlers({ control, playTick, setDragMode, onLongPress }) {
       touchDownPoint = getTouchPoint(event);
     },
     handleDragStart(event) {
-      control.beginGesture?.();
+      control.beginGesture();
       const position = toNormalizedValue(control.getParameter(), control.getValue());
       drag = startKnobDrag(position, touchDownPoint);
       handleDragMove(event);
     },
     handleDragMove,
     handleDragEnd() {
-      control.endGesture?.();
+      control.endGesture();
       setDragMode(null);
     },
     handleLongPress() {

@@ -1,17 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { SPACING } from '../../constants/theme.js';
+import { useAppStore } from '../../hooks/useAppStore.js';
 import { useMeterReading } from '../../hooks/useMeterReading.js';
 import { useParameterValue } from '../../hooks/useParameter.js';
+import { useServices } from '../../hooks/useServices.js';
 import MidiIndicator from '../MidiIndicator.js';
 import Scope from '../Scope.js';
 import AppText from '../ui/AppText.js';
+import HostBadge from './HostBadge.js';
 import LevelMeter from './LevelMeter.js';
 import TuningBadge from './TuningBadge.js';
 import VoiceCounter from './VoiceCounter.js';
 
 /** The scope with its status corners, and the level meter beside it. */
 export default function SignalDisplay() {
+  const { host } = useServices();
+  const hasHostTempo = useAppStore('performance', (state) => state.hostTempo !== null);
   const modelName = useParameterValue('model');
   const reading = useMeterReading();
   const clipStyle = useAnimatedStyle(() => ({ opacity: reading.get().isClipping ? 1 : 0 }));
@@ -29,6 +34,7 @@ export default function SignalDisplay() {
           <VoiceCounter reading={reading} />
         </View>
         <View style={[styles.statusRow, styles.bottomRow]}>
+          {host && !hasHostTempo && <HostBadge />}
           <TuningBadge />
           <MidiIndicator style={styles.midiIndicator} />
         </View>

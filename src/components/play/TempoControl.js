@@ -8,10 +8,10 @@ import { useAppStore } from '../../hooks/useAppStore.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
 import { useStores } from '../../hooks/useStores.js';
 import ValueEntrySheet from '../knob/ValueEntrySheet.js';
-import Badge from '../ui/Badge.js';
 import Button from '../ui/Button.js';
 import IconButton from '../ui/IconButton.js';
 import Touchable from '../ui/Touchable.js';
+import HostBadge from './HostBadge.js';
 import TempoReadout from './TempoReadout.js';
 
 const STEP_HIT_SLOP = 6;
@@ -32,7 +32,7 @@ export default function TempoControl({ style }) {
         style={[styles.control, styles.hostedControl, style]}
       >
         <TempoReadout tempo={hostTempo} />
-        <Badge label="HOST" tone="signal" />
+        <HostBadge />
       </View>
     );
   }

@@ -1,5 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
 import { FONTS } from '../../constants/theme.js';
+import { useAllowsFontScaling } from '../../hooks/useAllowsFontScaling.js';
 import { useTheme } from '../../hooks/useTheme.js';
 
 // Controls have fixed positions on the instrument, so their text grows less than prose does.
@@ -11,9 +12,11 @@ const MUTED_VARIANTS = ['caption', 'label'];
 /** `variant` names a style below; `tone` names a theme colour. */
 export default function AppText({ variant = 'body', tone, style, ...textProps }) {
   const { colors } = useTheme();
+  const allowsFontScaling = useAllowsFontScaling();
   const color = colors[tone ?? (MUTED_VARIANTS.includes(variant) ? 'muted' : 'text')];
   return (
     <Text
+      allowFontScaling={allowsFontScaling}
       maxFontSizeMultiplier={
         CONTROL_VARIANTS.includes(variant) ? MAX_CONTROL_FONT_SCALE : MAX_PROSE_FONT_SCALE
       }

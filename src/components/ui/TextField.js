@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { FONTS, MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme.js';
+import { useAllowsFontScaling } from '../../hooks/useAllowsFontScaling.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import AppText from './AppText.js';
 
@@ -18,6 +19,7 @@ export default function TextField({
   ...inputProps
 }) {
   const { colors, isDark } = useTheme();
+  const allowsFontScaling = useAllowsFontScaling();
   const [isFocused, setIsFocused] = useState(false);
   const idleBorderColor = isFocused ? colors.accent : colors.border;
   const borderColor = error ? colors.danger : idleBorderColor;
@@ -33,6 +35,7 @@ export default function TextField({
         {Icon && <Icon size={18} color={colors.muted} />}
         <TextInput
           accessibilityLabel={label}
+          allowFontScaling={allowsFontScaling}
           autoCorrect={false}
           disableFullscreenUI
           keyboardAppearance={isDark ? 'dark' : 'light'}

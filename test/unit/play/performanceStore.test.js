@@ -4,6 +4,7 @@ import { runStoreAction } from '../../../src/stores/createStores.js';
 import { selectActiveTempo } from '../../../src/stores/performanceStore.js';
 import { createTestStores } from '../../support/createTestStores.js';
 import { createFakeEngine } from '../../support/fakeEngine.js';
+import { createFakeHost } from '../../support/fakeHost.js';
 
 async function relaunchAfterSetting(path, value) {
   const { stores, services } = await createTestStores();
@@ -84,7 +85,7 @@ describe('in a host', () => {
   }
 
   test('follows the host tempo outside the local range', async () => {
-    const { stores, engine } = await createTestStores({ host: {} });
+    const { stores, engine } = await createTestStores({ host: createFakeHost() });
 
     engine.emitChanges({ hostTempo: 480 });
 
@@ -95,14 +96,14 @@ describe('in a host', () => {
     const engine = createFakeEngine();
     setEngineValue(engine, 'arpeggiator.mode', 'Down');
 
-    const { stores } = await createTestStores({ host: {}, engine });
+    const { stores } = await createTestStores({ host: createFakeHost(), engine });
 
     expect(stores.performance.getState().arpeggiator.mode).toBe('Down');
     expect(engine.setParam).not.toHaveBeenCalled();
   });
 
   test('reads the values again when the host restores a state', async () => {
-    const { stores, engine } = await createTestStores({ host: {} });
+    const { stores, engine } = await createTestStores({ host: createFakeHost() });
 
     setEngineValue(engine, 'isLatchEnabled', true);
     engine.emitChanges({ hasHostStateChanged: true });
