@@ -8,7 +8,7 @@ const PROCESSOR_URL = '/engineProcessor.js';
 // A browser keeps audio suspended until one of these events. Touch counts only when it ends.
 const ACTIVATION_EVENTS = ['pointerdown', 'pointerup', 'keydown'];
 
-async function fetchWasmBytes() {
+export async function fetchWasmBytes() {
   const bytes = await (await fetch(WASM_URL)).arrayBuffer();
   if (!WebAssembly.validate(bytes)) {
     throw new Error(`${WASM_URL} must be a WebAssembly module; run node scripts/buildWasm.js`);
@@ -16,9 +16,25 @@ async function fetchWasmBytes() {
   return bytes;
 }
 
+/** Returns an AudioContext that starts with the first touch or key press. */
+export function createAudioContext() {
+  const context = new AudioContext({ latencyHint: 'interactive' });
+
+  function resumeContext() {
+    if (context.state !== 'running') {
+      context.resume();
+    }
+  }
+
+  ACTIVATION_EVENTS.forEach((type) =>
+    window.addEventListener(type, resumeContext, { capture: true })
+  );
+  return context;
+}
+
 /** Returns the `engine` and `audioOutput` services of one new WebAssembly engine. */
 export function createBrowserAudio() {
-  const context = new AudioContext({ latencyHint: 'interactive' });
+  const context = createAudioContext();
   const binding = createWorkletBinding();
   const statusEmitter = createEmitter();
   let connection = null;
@@ -38,16 +54,6 @@ export function createBrowserAudio() {
     binding.connectPort(node.port);
     node.connect(context.destination);
   }
-
-  function resumeContext() {
-    if (context.state !== 'running') {
-      context.resume();
-    }
-  }
-
-  ACTIVATION_EVENTS.forEach((type) =>
-    window.addEventListener(type, resumeContext, { capture: true })
-  );
 
   const audioOutput = {
     start() {

@@ -11,25 +11,32 @@ import { createSimulatedMidiDevices } from './simulatedMidiDevices.js';
 // Long enough to see each in-progress state.
 const SIMULATED_LATENCY_MS = 900;
 
+/** Returns the stand-ins that the app and the simulated host's editors both use. */
+export function createCommonPreviewServices() {
+  return {
+    entitlements: createSimulatedEntitlements({ latencyMs: SIMULATED_LATENCY_MS }),
+    files: createBrowserFiles(),
+    haptics: { playTick() {} },
+    createId: randomUUID,
+    getCurrentTime: Date.now,
+  };
+}
+
 /** Returns the services of one root in a browser, with an engine of its own. */
 export function createPreviewServices() {
   const { engine, audioOutput } = createBrowserAudio();
   const midiDevices = createSimulatedMidiDevices(engine);
   return {
+    ...createCommonPreviewServices(),
     engine,
     audioOutput,
     midiDevices,
     bluetooth: createSimulatedBluetooth(midiDevices, { latencyMs: SIMULATED_LATENCY_MS }),
     computerKeyboard: createBrowserComputerKeyboard(),
-    entitlements: createSimulatedEntitlements({ latencyMs: SIMULATED_LATENCY_MS }),
-    files: createBrowserFiles(),
     storage: AsyncStorage,
     syncDirectory: createMemorySyncDirectory(),
-    haptics: { playTick() {} },
     keepAwake: { setEnabled() {} },
     splashScreen: { hide() {} },
-    createId: randomUUID,
-    getCurrentTime: Date.now,
     host: null,
   };
 }

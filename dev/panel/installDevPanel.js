@@ -1,7 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import { createMemoryStorage } from '../memoryStorage.js';
 import { createMemorySyncDirectory } from '../memorySyncDirectory.js';
-import { ENTITLEMENT_MODES } from '../simulatedEntitlements.js';
 import { launchSyncDevice } from '../syncDevice.js';
 import DevPanel from './DevPanel.js';
 
@@ -18,17 +17,9 @@ async function launchSecondDevice({ syncDirectory: { cloudDirectory }, createId,
   return stores;
 }
 
-function applyStoreMode(entitlements, mode) {
-  if (!ENTITLEMENT_MODES.includes(mode)) {
-    throw new Error(`store must be one of ${ENTITLEMENT_MODES.join(', ')}, received ${mode}`);
-  }
-  entitlements.setMode(mode);
-}
-
 /**
  * Adds the panel that controls the stand-ins in `services`, beside the app and outside its tree.
- * F2 shows and hides it. In the URL, `?panel` starts with it shown, and `?store=locked` starts the
- * app store in that mode.
+ * F2 shows and hides it. In the URL, `?panel` starts with it shown.
  */
 export function installDevPanel(services) {
   const searchParameters = new URLSearchParams(location.search);
@@ -46,9 +37,6 @@ export function installDevPanel(services) {
   }
 
   window.addEventListener('keydown', ({ code }) => code === TOGGLE_KEY_CODE && togglePanel());
-  if (searchParameters.has('store')) {
-    applyStoreMode(services.entitlements, searchParameters.get('store'));
-  }
   if (searchParameters.has('panel')) {
     togglePanel();
   }
