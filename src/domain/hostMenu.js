@@ -3,13 +3,12 @@
  * full state. docs/engine-api.md describes the format.
  */
 import { PATCH_PARAMETERS } from '../constants/parameters.js';
+import { memoizeByObject } from './memoizeByObject.js';
 import { toEngineValue } from './parameterValue.js';
 import { getPatchValue } from './patch.js';
 import { getProgramPresets } from './presetLibrary.js';
 
 const USER_TITLE_PREFIX = 'User: ';
-
-const entriesByPreset = new WeakMap();
 
 function formatPresetLines({ id, name, isFactory, patch }) {
   const singleLineName = name.replace(/[\p{Cc}\p{Cs}]/gu, ' ');
@@ -26,13 +25,7 @@ function formatPresetLines({ id, name, isFactory, patch }) {
   ];
 }
 
-/** Presets are immutable, so each one is formatted once. */
-export function formatMenuEntry(preset) {
-  if (!entriesByPreset.has(preset)) {
-    entriesByPreset.set(preset, formatPresetLines(preset).join('\n'));
-  }
-  return entriesByPreset.get(preset);
-}
+export const formatMenuEntry = memoizeByObject((preset) => formatPresetLines(preset).join('\n'));
 
 function formatMenu(presets) {
   return ['siang-menu 1', ...presets.map(formatMenuEntry), ''].join('\n');

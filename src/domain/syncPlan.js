@@ -1,6 +1,7 @@
 import { MAX_USER_PRESET_COUNT } from '../constants/presetLimits.js';
 import {
   compareStrings,
+  EMPTY_LIBRARY,
   getChangedRecords,
   getRecords,
   indexById,
@@ -11,6 +12,7 @@ import { groupFilesById, planFileChange } from './recordFile.js';
 import {
   compareRecords,
   createConflictCopy,
+  getContentKey,
   getNewestRecord,
   getPatchHash,
   getVersion,
@@ -19,13 +21,23 @@ import {
   toLibrary,
 } from './syncRecord.js';
 
-/** Returns an entry for each id: its `localRecord`, its `files`, and the `winner` among them. */
+/**
+ * Returns an entry for each id: its `localRecord`, its `files`, and the `winner` among them. Most
+ * entries are `isInSync`: one file holds exactly the local record, so there is nothing to decide.
+ */
 function createEntries(library, directoryFiles) {
   const localRecords = indexById(getRecords(library));
   const filesById = groupFilesById(directoryFiles);
   return [...new Set([...localRecords.keys(), ...filesById.keys()])].map((id) => {
     const localRecord = localRecords.get(id);
     const files = filesById.get(id) ?? [];
+    const isInSync =
+      localRecord !== undefined &&
+      files.length === 1 &&
+      getContentKey(files[0].record) === getContentKey(localRecord);
+    if (isInSync) {
+      return { id, localRecord, files, winner: localRecord, isInSync };
+    }
     const records = [localRecord, ...files.map(({ record }) => record)].filter(Boolean);
     return { id, localRecord, files, records, winner: getNewestRecord(records) };
   });
@@ -56,11 +68,13 @@ function findLosingEdits({ files, records, winner }, baselineVersion) {
 
 /** Returns a copy of each losing edit, with the `sourceId` it came from, unless it exists. */
 function createConflictEntries(entries, baseline, knownIds) {
-  const conflictEntries = entries.flatMap((entry) =>
-    findLosingEdits(entry, baseline[entry.id])
-      .map(createConflictCopy)
-      .map((copy) => ({ id: copy.id, files: [], winner: copy, sourceId: entry.id }))
-  );
+  const conflictEntries = entries
+    .filter(({ isInSync }) => !isInSync)
+    .flatMap((entry) =>
+      findLosingEdits(entry, baseline[entry.id])
+        .map(createConflictCopy)
+        .map((copy) => ({ id: copy.id, files: [], winner: copy, sourceId: entry.id }))
+    );
   return [...indexById(conflictEntries).values()].filter(({ id }) => !knownIds.has(id));
 }
 
@@ -121,18 +135,19 @@ export function planSync({ library, directory, baseline, maxPresetCount = MAX_US
   const mergedLibrary = mergeWinners(library, mergedEntries);
   // The merge makes names unique, so a merged preset can differ from its entry's winner.
   const mergedPresets = indexById(mergedLibrary.presets);
+  const getFinalRecord = ({ id, winner }) => mergedPresets.get(id) ?? winner;
   const fileChanges = [...skippedCopies, ...mergedEntries]
+    .filter((entry) => !entry.isInSync || getFinalRecord(entry) !== entry.winner)
     .filter((entry) => !mayHaveUnreadFile(entry, directory, baseline))
-    .map(({ id, winner, files }) => planFileChange(mergedPresets.get(id) ?? winner, files))
+    .map((entry) => planFileChange(getFinalRecord(entry), entry.files))
     .filter(({ needsWrite, obsoleteFiles }) => needsWrite || obsoleteFiles.length > 0);
 
   return {
-    libraryChanges: getChangedRecords(library, mergedLibrary),
+    libraryChanges:
+      mergedLibrary === library ? EMPTY_LIBRARY : getChangedRecords(library, mergedLibrary),
     fileChanges,
     baseline: advanceBaseline(baseline, mergedEntries),
-    conflictCopies: mergedEntries
-      .filter(({ sourceId }) => sourceId)
-      .map(({ id }) => mergedPresets.get(id)),
+    conflictCopies: mergedEntries.filter(({ sourceId }) => sourceId).map(getFinalRecord),
     skippedCount: skippedEntries.length,
     hasDeferredConflict: skippedCopies.length > 0,
   };

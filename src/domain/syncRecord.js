@@ -1,5 +1,6 @@
 /** A record is a user preset or a tombstone. Every device derives the same values from it here. */
 import { MAX_NAME_LENGTH } from '../constants/presetLimits.js';
+import { memoizeByObject } from './memoizeByObject.js';
 import { compareStrings, getChangeTimestamp, isTombstone } from './presetLibrary.js';
 import { getNameLength } from './presetName.js';
 
@@ -7,9 +8,6 @@ const FNV_OFFSET_BASIS = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
 const HASH_LENGTH = 8;
 const CONFLICT_SUFFIX = ' (conflict)';
-
-// Patches are immutable, so each one is hashed once.
-const hashesByPatch = new WeakMap();
 
 /** Returns the 32-bit FNV-1a hash of the code units of `text`, in hexadecimal. */
 function hashText(text) {
@@ -21,17 +19,12 @@ function hashText(text) {
 }
 
 /** `patch` must be an output of PATCH_SCHEMA, which fixes its key order and rounding. */
-export function getPatchHash(patch) {
-  if (!hashesByPatch.has(patch)) {
-    hashesByPatch.set(patch, hashText(JSON.stringify(patch)));
-  }
-  return hashesByPatch.get(patch);
-}
+export const getPatchHash = memoizeByObject((patch) => hashText(JSON.stringify(patch)));
 
 /** Identifies one edit of a preset. The name is excluded: an automatic rename is not an edit. */
-export function getVersion(preset) {
-  return `${preset.updatedAt} ${getPatchHash(preset.patch)}`;
-}
+export const getVersion = memoizeByObject(
+  (preset) => `${preset.updatedAt} ${getPatchHash(preset.patch)}`
+);
 
 export function isPreset(record) {
   return record !== undefined && !isTombstone(record);
@@ -43,11 +36,11 @@ export function isSameVersion(first, second) {
 }
 
 /** Returns a key that is equal for records with the same content. */
-export function getContentKey(record) {
-  return isTombstone(record)
+export const getContentKey = memoizeByObject((record) =>
+  isTombstone(record)
     ? `${record.id} ${record.deletedAt}`
-    : `${record.id} ${getVersion(record)} ${record.createdAt} ${record.name}`;
-}
+    : `${record.id} ${getVersion(record)} ${record.createdAt} ${record.name}`
+);
 
 /** The longer name ranks higher, so that "Pad 2" from an automatic rename supersedes "Pad". */
 function comparePresets(first, second) {

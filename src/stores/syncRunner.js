@@ -3,7 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { getRecords } from '../domain/presetLibrary.js';
 import { planSync } from '../domain/syncPlan.js';
-import { getPatchHash, getVersion, isPreset } from '../domain/syncRecord.js';
+import { getContentKey, getVersion, isPreset } from '../domain/syncRecord.js';
 import { createRecordDirectory, StaleFileError } from './recordDirectory.js';
 import { createStoredValue } from './storedValue.js';
 import { createTimeSlicer } from './timeSlices.js';
@@ -37,9 +37,9 @@ export function createSyncRunner(services, { library, notice }, { storageKey, ge
   }
 
   /** Planning is synchronous, so its costly part is done here, in slices, and cached. */
-  async function hashPatches(records) {
-    for (const record of records.filter(isPreset)) {
-      getPatchHash(record.patch);
+  async function cacheContentKeys(records) {
+    for (const record of records) {
+      getContentKey(record);
       await yieldIfDue();
     }
   }
@@ -54,7 +54,7 @@ export function createSyncRunner(services, { library, notice }, { storageKey, ge
       return false;
     }
     const { presets } = getLibrary();
-    await hashPatches(presets);
+    await cacheContentKeys(presets);
     lastStoredState = state?.uri === uri ? state : { uri, baseline: {}, fileIndex: {} };
     baseline = lastStoredState.baseline;
     directory = createRecordDirectory(services, uri);
@@ -147,7 +147,10 @@ export function createSyncRunner(services, { library, notice }, { storageKey, ge
       if (!snapshot) {
         return { failure: 'directory' };
       }
-      await hashPatches([...getLibrary().presets, ...snapshot.files.map(({ record }) => record)]);
+      await cacheContentKeys([
+        ...getLibrary().presets,
+        ...snapshot.files.map(({ record }) => record),
+      ]);
       return getUri() === uri ? reconcile(snapshot) : null;
     },
   };
