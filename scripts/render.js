@@ -44,7 +44,11 @@ function getNumberOption(options, name, min, max) {
 }
 
 function describeFailure(error) {
-  const descriptions = { ENOENT: 'no such file or directory', EISDIR: 'it is a directory' };
+  const descriptions = {
+    ENOENT: 'no such file or directory',
+    EISDIR: 'it is a directory',
+    EACCES: 'permission denied',
+  };
   return descriptions[error.code] ?? error.message;
 }
 
@@ -59,6 +63,9 @@ async function loadPreset(nameOrPath) {
     throw new Error(
       `“${nameOrPath}” is neither a factory preset nor a file. --list shows the names.`
     );
+  }
+  if (statSync(path).isDirectory()) {
+    throw new Error(`Cannot read --preset “${nameOrPath}”: it is a directory.`);
   }
   const presets = await readPresetFile({
     name: basename(path),
@@ -90,7 +97,7 @@ function writeOutput(path, bytes) {
 function validatePaths(options) {
   const missingName = ['preset', 'midi', 'output'].find((name) => !options[name]);
   if (missingName) {
-    throw new Error(`--${missingName} is required.\n${USAGE}`);
+    throw new Error(`--${missingName} is required. --help shows the usage.`);
   }
   const inputPaths = [options.preset, options.midi].map(resolveArgumentPath);
   if (inputPaths.includes(resolveArgumentPath(options.output))) {
@@ -139,6 +146,7 @@ try {
     await renderFile(options);
   }
 } catch (error) {
-  console.error(error.message);
+  // Some messages of parseArgs have several lines.
+  console.error(error.message.replaceAll('\n', ' '));
   process.exitCode = 1;
 }

@@ -21,6 +21,9 @@ function parseCompleteMidi(fileBytes) {
     throw new Error('it is not a Standard MIDI File', { cause });
   }
   const { header, tracks } = midi;
+  if (tracks.length < header.numTracks) {
+    throw new Error(`it holds ${tracks.length} of its ${header.numTracks} tracks`);
+  }
   if (tracks.some((track) => track.at(-1)?.type !== 'endOfTrack')) {
     throw new Error('a track is incomplete');
   }
