@@ -33,10 +33,15 @@ export function createValueSchema(parameter) {
   }
   const isInteger = kind === 'integer';
   const message = `a ${isInteger ? 'whole number' : 'number'} from ${min} to ${max}`;
-  return (isInteger ? z.int(message) : z.number(message))
-    .min(min, message)
-    .max(max, message)
-    .overwrite((value) => fromEngineValue(parameter, value));
+  // One check in place of int, min, max and overwrite: a full pack holds about 50,000 numbers.
+  return z.number(message).check((context) => {
+    const { value } = context;
+    if (value < min || value > max || (isInteger && !Number.isInteger(value))) {
+      context.issues.push({ code: 'custom', message, input: value });
+    } else {
+      context.value = fromEngineValue(parameter, value);
+    }
+  });
 }
 
 function createSlotSchema(slotIndex) {
