@@ -8,7 +8,9 @@ export function createAppStoreEntitlements(entitlementsModule) {
     purchase: () => entitlementsModule.purchase(),
     restorePurchase: () => entitlementsModule.restorePurchase(),
     subscribe: (listener) =>
-      subscribeToEvent(entitlementsModule, 'onChange', ({ isUnlocked }) => listener(isUnlocked)),
+      subscribeToEvent(entitlementsModule, 'onEntitlementChange', ({ isUnlocked }) =>
+        listener(isUnlocked)
+      ),
   };
 }
 

@@ -12,7 +12,7 @@ function createSharedDirectory(sharedModule) {
   return {
     getSharedDirectoryUri: () => sharedModule.getUri() ?? null,
     subscribeToSharedDirectory: (listener) =>
-      subscribeToEvent(sharedModule, 'onChange', () => listener()),
+      subscribeToEvent(sharedModule, 'onSharedDirectoryChange', () => listener()),
     notifySharedDirectoryChanged: () => sharedModule.postChange(),
     writeUserMenu: (text) => sharedModule.writeUserMenu(text),
   };

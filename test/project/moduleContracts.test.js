@@ -135,6 +135,15 @@ test('Android has every module that is not for the App Store or the plug-in', ()
   expect(Object.keys(getModuleDeclarations('android')).toSorted()).toEqual(expectedNames);
 });
 
+// On iOS, sendEvent delivers an event to every module that declares its name.
+test('no two iOS modules declare the same event name', () => {
+  const eventNames = Object.values(getModuleDeclarations('ios')).flatMap(
+    (declaration) => declaration.eventNames
+  );
+
+  expect(eventNames).toEqual([...new Set(eventNames)]);
+});
+
 describe.each(['ios', 'android'])('on %s', (platform) => {
   describe.each(Object.values(getModuleDeclarations(platform)))(
     'the module $name',

@@ -10,7 +10,7 @@ test('reports a refund that arrives from the App Store', () => {
   const listener = jest.fn();
   createAppStoreEntitlements(module).subscribe(listener);
 
-  module.emit('onChange', { isUnlocked: false });
+  module.emit('onEntitlementChange', { isUnlocked: false });
 
   expect(listener).toHaveBeenCalledWith(false);
 });
@@ -23,7 +23,7 @@ test('unlocks an open plug-in when the app records a purchase, without starting 
   );
 
   module.results.readSharedIsUnlocked.mockReturnValue(true);
-  SharedDirectory.emit('onChange');
+  SharedDirectory.emit('onSharedDirectoryChange');
 
   expect(listener).toHaveBeenCalledWith(true);
   expect(module.addListener).not.toHaveBeenCalled();
