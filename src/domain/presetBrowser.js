@@ -1,5 +1,6 @@
 /** A category is ALL_CATEGORY, FAVORITES_CATEGORY or the name of a preset group. */
 import { PRESET_GROUPS } from '../constants/presets/index.js';
+import { memoizeByObject } from './memoizeByObject.js';
 import { getProgramPresets } from './presetLibrary.js';
 
 export const ALL_CATEGORY = 'All';
@@ -10,21 +11,13 @@ export const EMPTY_USER_GROUP_TEXT = 'No saved sounds yet — tap Save';
 const GROUP_ORDER = ['User', 'Init', ...PRESET_GROUPS];
 const LATIN_DIACRITICS = /[\u0300-\u036f]/g;
 
-// Presets are immutable, so each one's search text is computed once.
-const searchTexts = new WeakMap();
-
 function toSearchText(text) {
   return text.normalize('NFKD').replace(LATIN_DIACRITICS, '').toLowerCase();
 }
 
-function getSearchText(preset) {
-  if (!searchTexts.has(preset)) {
-    const { name, thaiName, group, description, patch } = preset;
-    const fields = [name, thaiName, group, patch.model, description];
-    searchTexts.set(preset, toSearchText(fields.join('\n')));
-  }
-  return searchTexts.get(preset);
-}
+const getSearchText = memoizeByObject(({ name, thaiName, group, description, patch }) =>
+  toSearchText([name, thaiName, group, patch.model, description].join('\n'))
+);
 
 /**
  * Returns the presets in which every word of `query` occurs in the name, Thai name, group, model or
