@@ -2,7 +2,6 @@ import { PARAMETERS_BY_PATH } from '../constants/parameters.js';
 
 // Finer than a fine knob drag on every range, and short enough to keep stored presets small.
 const SIGNIFICANT_DIGIT_COUNT = 5;
-const MAX_DECIMAL_COUNT = 5;
 
 export function clampNumber(value, min, max) {
   return Math.min(max, Math.max(min, value));
@@ -36,12 +35,11 @@ export function fromEngineValue(parameter, engineValue) {
   }
 }
 
+/** Keeps SIGNIFICANT_DIGIT_COUNT digits, or that many decimals of a value below 1. */
 function roundNumber(value) {
-  const roundedValue = Number(
-    Math.abs(value) < 1
-      ? value.toFixed(MAX_DECIMAL_COUNT)
-      : value.toPrecision(SIGNIFICANT_DIGIT_COUNT)
-  );
+  const integerDigitCount = Math.max(0, Math.floor(Math.log10(Math.abs(value))) + 1);
+  const scale = 10 ** Math.max(0, SIGNIFICANT_DIGIT_COUNT - integerDigitCount);
+  const roundedValue = Math.round(value * scale) / scale;
   // JSON has no negative zero, so it would not survive a round trip.
   return roundedValue === 0 ? 0 : roundedValue;
 }
