@@ -16,6 +16,8 @@ function createScreenProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/screens/**/*.test.js'],
+    // The plug-in exists only on Apple's platforms.
+    testPathIgnorePatterns: platform === 'ios' ? [] : ['\\.ios\\.test\\.js$'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.js'],

@@ -9,6 +9,7 @@ import { useAppStore } from '../hooks/useAppStore.js';
 import { useServices } from '../hooks/useServices.js';
 import { useTheme } from '../hooks/useTheme.js';
 import { selectIsRequestInProgress } from '../stores/entitlementStore.js';
+import SheetMessage from './presets/SheetMessage.js';
 import FactList from './settings/FactList.js';
 import { PURCHASE_MESSAGES } from './settings/purchaseMessages.js';
 import AppText from './ui/AppText.js';
@@ -36,18 +37,28 @@ const BENEFITS = [
   },
 ];
 
-const HOST_MESSAGE = {
-  tone: 'accent',
-  text: 'Open the Siang app to unlock saving. Your edits stay in this project.',
-};
-
 export default function UnlockSheet() {
   const { host } = useServices();
   const { colors } = useTheme();
   const entitlement = useAppStore('entitlement', (state) => state);
   const { isSheetOpen, status, price, closeSheet, purchase, restorePurchase } = entitlement;
   const isBusy = selectIsRequestInProgress(entitlement);
-  const message = host ? HOST_MESSAGE : PURCHASE_MESSAGES[status];
+  const message = PURCHASE_MESSAGES[status];
+
+  if (host) {
+    return (
+      <Sheet
+        isVisible={isSheetOpen}
+        title="Unlock Siang"
+        onClose={closeSheet}
+        footer={<Button isLarge label="OK" onPress={closeSheet} />}
+      >
+        <SheetMessage icon={Save} tone="accent">
+          Open the Siang app to unlock saving. Your edits stay in this project.
+        </SheetMessage>
+      </Sheet>
+    );
+  }
 
   const purchaseButtons = (
     <>
@@ -75,7 +86,7 @@ export default function UnlockSheet() {
       isVisible={isSheetOpen}
       title="Unlock Siang"
       onClose={closeSheet}
-      footer={host ? <Button isLarge label="OK" onPress={closeSheet} /> : purchaseButtons}
+      footer={purchaseButtons}
     >
       {message && (
         <View style={[styles.message, { backgroundColor: withOpacity(colors[message.tone], 0.1) }]}>

@@ -6,14 +6,18 @@ import { clampNumber } from './parameterValue.js';
 const KNOB_CAPTIONS_HEIGHT = 36;
 const CARD_PADDING_HEIGHT = 14;
 
-function getLandscapeKnobSize(layout) {
+/** The room that hidden keys leave goes to a second row of knobs. */
+function getLandscapeKnobSize(layout, areKeysVisible) {
   const fixedHeight = SPACING.xs + MIN_TOUCH_SIZE + CONTROL_HEIGHT + 4 * layout.gap;
-  const cardHeight = layout.height - fixedHeight - getDockLayout(layout, 'Play').keysHeight;
-  return clampNumber(cardHeight - KNOB_CAPTIONS_HEIGHT - CARD_PADDING_HEIGHT, 34, 64);
+  const freeHeight = layout.height - fixedHeight;
+  const rowHeight = areKeysVisible
+    ? freeHeight - getDockLayout(layout, 'Play').keysHeight
+    : Math.floor(freeHeight / 2);
+  return clampNumber(rowHeight - KNOB_CAPTIONS_HEIGHT - CARD_PADDING_HEIGHT, 34, 64);
 }
 
 /** Returns where Play's knobs go: a card of `cardSize` below the display, or else beside it. */
-export function getPlayLayout(layout) {
+export function getPlayLayout(layout, areKeysVisible = true) {
   const { width, height, isTablet, isWide, isShort } = layout;
   const isStacked = width <= height;
   if (isTablet) {
@@ -30,8 +34,8 @@ export function getPlayLayout(layout) {
   const portraitKnobSize = isShort ? 46 : 56;
   return {
     isStacked,
-    hasSecondRow: false,
-    knobSize: isWide ? getLandscapeKnobSize(layout) : portraitKnobSize,
+    hasSecondRow: isWide && !areKeysVisible,
+    knobSize: isWide ? getLandscapeKnobSize(layout, areKeysVisible) : portraitKnobSize,
     cardSize: isWide
       ? { width: clampNumber(0.42 * width, 300, 400) }
       : { height: portraitKnobSize + KNOB_CAPTIONS_HEIGHT + CARD_PADDING_HEIGHT },

@@ -15,19 +15,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
 );
 
-// The app's own native modules are built from the declarations of the platform under test.
-jest.mock('expo', () => {
-  const expo = jest.requireActual('expo');
-  const { createDeclaredModules } = jest.requireActual('../support/native/declaredModules.js');
-  const modules = createDeclaredModules(jest.requireActual('react-native').Platform.OS);
-  modules.IncomingFiles.results.takeFiles.mockReturnValue([]);
-  return {
-    ...expo,
-    registerRootComponent: jest.fn(),
-    requireNativeModule: (name) => modules[name] ?? expo.requireNativeModule(name),
-    requireOptionalNativeModule: (name) => modules[name] ?? expo.requireOptionalNativeModule(name),
-  };
-});
+jest.mock('expo', () => jest.requireActual('../support/native/expoMock.js').createExpoMock());
 
 const [[Root]] = registerRootComponent.mock.calls;
 const { AudioOutput, ComputerKeyboard, SynthEngine } = Object.fromEntries(

@@ -9,7 +9,7 @@ import Radio from 'lucide-react-native/icons/radio';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { StyleSheet, View } from 'react-native';
 import { EFFECTS } from '../../constants/effects.js';
-import { RADII, SPACING } from '../../constants/theme.js';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import AppText from '../ui/AppText.js';
@@ -17,6 +17,8 @@ import Sheet from '../ui/Sheet.js';
 import Touchable from '../ui/Touchable.js';
 
 const CELL_PADDING = 3;
+// On a short layout below this width, the descriptions would push the last row out of view.
+const DESCRIPTIONS_MIN_WIDTH = 660;
 
 const EFFECT_ICONS = {
   None: Ban,
@@ -34,7 +36,8 @@ const [EMPTY_EFFECT, ...AUDIBLE_EFFECTS] = EFFECTS;
 
 export default function EffectPickerSheet({ title, selectedType, onSelect, onClose }) {
   const { colors } = useTheme();
-  const { isWide } = useLayout();
+  const { isWide, isShort, width } = useLayout();
+  const hasDescriptions = !(isWide && isShort && width < DESCRIPTIONS_MIN_WIDTH);
 
   return (
     <Sheet title={title} onClose={onClose} maxWidth={720}>
@@ -61,9 +64,11 @@ export default function EffectPickerSheet({ title, selectedType, onSelect, onClo
                   <AppText variant="button" tone={isSelected ? 'accent' : 'text'} numberOfLines={1}>
                     {label}
                   </AppText>
-                  <AppText variant="caption" style={styles.description}>
-                    {description}
-                  </AppText>
+                  {hasDescriptions && (
+                    <AppText variant="caption" style={styles.description}>
+                      {description}
+                    </AppText>
+                  )}
                 </View>
               </Touchable>
             </View>
@@ -80,6 +85,7 @@ const styles = StyleSheet.create({
   wideCell: { width: '33.33%' },
   tile: {
     flexGrow: 1,
+    minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.md,
     paddingVertical: 6,
     borderRadius: RADII.control,

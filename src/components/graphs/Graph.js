@@ -11,6 +11,13 @@ const HANDLE_RADIUS = 6.5;
 const NO_LINES = [];
 // A lower graph has no room for tick labels below its curve.
 const TICK_LABELS_MIN_HEIGHT = 96;
+const TICK_LABEL_OFFSET = 5;
+const TICK_CHARACTER_WIDTH = 6;
+
+function hasRoomForLabel({ x, label }, { width, height }) {
+  const labelEnd = x * width + TICK_LABEL_OFFSET + label.length * TICK_CHARACTER_WIDTH;
+  return height >= TICK_LABELS_MIN_HEIGHT && labelEnd < width;
+}
 
 /** Returns the rectangle that holds the curves, between the captions and the tick labels. */
 function getPlotArea({ width, height }) {
@@ -55,11 +62,12 @@ export default function Graph({ graph, tone }) {
         {curves.map((curve, index) => (
           <GraphCurve key={index} curve={curve} area={area} color={color} />
         ))}
-        {size.height >= TICK_LABELS_MIN_HEIGHT &&
-          ticks.map(({ x, label }) => (
+        {ticks
+          .filter((tick) => hasRoomForLabel(tick, size))
+          .map(({ x, label }) => (
             <Text
               key={label}
-              x={x * size.width + 5}
+              x={x * size.width + TICK_LABEL_OFFSET}
               y={size.height - 6}
               fill={colors.muted}
               fontFamily={FONTS.mono}

@@ -7,6 +7,7 @@ import { RADII, SPACING } from '../../constants/theme.js';
 import { useAndroidBack } from '../../hooks/useAndroidBack.js';
 import { useEntranceStyle } from '../../hooks/useEntranceStyle.js';
 import { useLayout } from '../../hooks/useLayout.js';
+import { useServices } from '../../hooks/useServices.js';
 import { useSoftwareKeyboardHeight } from '../../hooks/useSoftwareKeyboardHeight.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import AppText from './AppText.js';
@@ -17,6 +18,17 @@ import Touchable from './Touchable.js';
 // Below this free height a title, a field and a row of buttons no longer fit above one another.
 const STACKED_MIN_HEIGHT = 260;
 const INLINE_MAX_WIDTH = 720;
+
+/**
+ * Returns how much of the root view to leave to the software keyboard. A plug-in's editor can be
+ * lower than the keyboard and anywhere on the screen, so there a sheet only moves to the top.
+ */
+function useKeyboardInset(rootHeight) {
+  const { host } = useServices();
+  const keyboardHeight = useSoftwareKeyboardHeight();
+  const spareHeight = Math.max(0, rootHeight - STACKED_MIN_HEIGHT);
+  return host ? Math.min(keyboardHeight, spareHeight) : keyboardHeight;
+}
 
 /**
  * `onClose` runs on the close button, the backdrop, Android's Back and a screen reader's escape;
@@ -33,7 +45,7 @@ export default function SheetPanel({
   const { colors } = useTheme();
   const { isWide, height } = useLayout();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useSoftwareKeyboardHeight();
+  const keyboardHeight = useKeyboardInset(height);
   const backdropStyle = useEntranceStyle(0);
   const panelStyle = useEntranceStyle(SPACING.xl);
   const isInline = isWide && keyboardHeight > 0 && height - keyboardHeight < STACKED_MIN_HEIGHT;
@@ -46,6 +58,7 @@ export default function SheetPanel({
 
   return (
     <View
+      testID="sheet-container"
       style={[
         styles.container,
         isWide && styles.centeredContainer,
