@@ -1,10 +1,33 @@
+import { arePatchesEqual } from './patch.js';
+
 export const MAX_UNDO_STEP_COUNT = 100;
 
 export const EMPTY_HISTORY = { undoSteps: [], redoSteps: [] };
 
-/** Adds a step that restores the state fields in `snapshot`. The oldest step is dropped at the limit. */
+/** True for the step of a preset load that replaced an unsaved edit. */
+function holdsUnsavedEdit({ preset, patch }) {
+  return preset !== undefined && !arePatchesEqual(patch, preset.patch);
+}
+
+/** Unsaved edits outlast the other steps, up to half the limit, so that browsing loses none. */
+function dropOldestStep(steps) {
+  const olderSteps = steps.slice(0, MAX_UNDO_STEP_COUNT / 2);
+  const droppedStep = olderSteps.find((step) => !holdsUnsavedEdit(step)) ?? steps[0];
+  return steps.filter((step) => step !== droppedStep);
+}
+
+/** Adds a step that restores the state fields in `snapshot`. At the limit, an old step is dropped. */
 export function recordStep({ undoSteps }, snapshot) {
-  return { undoSteps: [...undoSteps, snapshot].slice(-MAX_UNDO_STEP_COUNT), redoSteps: [] };
+  const steps = [...undoSteps, snapshot];
+  return {
+    undoSteps: steps.length > MAX_UNDO_STEP_COUNT ? dropOldestStep(steps) : steps,
+    redoSteps: [],
+  };
+}
+
+/** Adds the `{ preset, patch }` in `snapshot` as the step that undo reaches last. */
+export function prependStep(history, snapshot) {
+  return { ...history, undoSteps: [snapshot, ...history.undoSteps] };
 }
 
 /** Pops a snapshot from `sourceSteps` and pushes the same fields of `state` onto `targetSteps`. */

@@ -3,6 +3,9 @@ import { getNextTimestamp, getProgramPresets, getRecords, indexById } from './pr
 import { createNameAllocator, getNameKey, isFactoryName } from './presetName.js';
 import { createUserPreset } from './presetSchema.js';
 
+// Timestamps end with this year. A preset that kept one from it could have no later edit.
+const LAST_YEAR = '9999';
+
 /**
  * Returns `{ preset, conflict, localPreset }` for each incoming preset. `conflict` is null or:
  * - 'name': `localPreset` has the same name;
@@ -67,8 +70,15 @@ export function planImport(incomingPresets, userPresets, replacingIndexes) {
   };
 }
 
-/** Returns the presets that `entries` add to `library` or replace in it. */
-export function createImportedPresets(entries, library, { createId, currentTimeMs }) {
+/**
+ * Returns the presets that `entries` add to `library` or replace in it. Unless `isLibraryComplete`,
+ * every added preset gets a new id: its own may be that of an unread preset, which it would replace.
+ */
+export function createImportedPresets(
+  entries,
+  library,
+  { createId, currentTimeMs, isLibraryComplete }
+) {
   const knownRecords = indexById(getRecords(library));
   const usedIds = new Set(getProgramPresets(library.presets).map(({ id }) => id));
 
@@ -76,14 +86,15 @@ export function createImportedPresets(entries, library, { createId, currentTimeM
     if (isReplacing) {
       return localPreset;
     }
-    const canKeepId = conflict === null && !usedIds.has(preset.id);
+    const canKeepId = isLibraryComplete && conflict === null && !usedIds.has(preset.id);
     return { id: canKeepId ? preset.id : createId(), createdAt: preset.createdAt };
   }
 
   return entries.map((entry) => {
     const { id, createdAt } = getIdentity(entry);
     usedIds.add(id);
-    const fileRecord = id === entry.preset.id ? entry.preset : null;
+    const supersedesFile = id === entry.preset.id && entry.preset.updatedAt < LAST_YEAR;
+    const fileRecord = supersedesFile ? entry.preset : null;
     const updatedAt = getNextTimestamp(currentTimeMs, knownRecords.get(id), fileRecord);
     return createUserPreset({ ...entry.preset, id, name: entry.name, createdAt, updatedAt });
   });

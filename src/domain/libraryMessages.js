@@ -1,4 +1,4 @@
-/** User-facing text about the library and about an import plan. */
+/** User-facing text about the library, its storage and an import plan. */
 import { MAX_USER_PRESET_COUNT } from '../constants/presetLimits.js';
 import { formatCount } from './formatCount.js';
 import { arePatchesEqual } from './patch.js';
@@ -12,6 +12,11 @@ export const REFUSAL_MESSAGES = {
   notFound: 'That sound is no longer in your library.',
   libraryFull: `${LIMIT_MESSAGE} Delete one to make room.`,
 };
+
+/** `label` names what was not stored, such as "your settings". */
+export function describeWriteFailure(label) {
+  return `Siang couldn’t store ${label} on this device. Changes last until it closes.`;
+}
 
 export function summarizeImport({ entries, nameConflictCount }) {
   const knownIdCount = entries.filter(({ conflict }) => conflict === 'id').length;

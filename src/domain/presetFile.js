@@ -8,6 +8,7 @@ import {
 import { formatCount } from './formatCount.js';
 import { normalizeName } from './presetName.js';
 import { PRESET_SCHEMA } from './presetSchema.js';
+import { splitIntoChunks } from './splitIntoChunks.js';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 // A preset file nests 7 deep. The depth at which JSON.parse itself fails differs between engines.
@@ -150,4 +151,16 @@ export function getPresetFileName(name) {
     .replace(OUTER_PUNCTUATION, '')
     .replace(WINDOWS_DEVICE_NAME, '$1 sound');
   return (baseName || 'Sound') + PRESET_FILE_EXTENSION;
+}
+
+/**
+ * Returns the `{ fileName, text }` of each file that exports `presets` as `name`. A merge can leave
+ * more presets in a library than one file may hold, and they then go into numbered files.
+ */
+export function createExportFiles(name, presets) {
+  const packs = splitIntoChunks(presets, MAX_USER_PRESET_COUNT);
+  return packs.map((pack, packIndex) => ({
+    fileName: getPresetFileName(packs.length > 1 ? `${name} part ${packIndex + 1}` : name),
+    text: serializePresetFile(pack),
+  }));
 }

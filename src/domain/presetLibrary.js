@@ -1,7 +1,7 @@
 /** A library is `{ presets, tombstones }`: user presets, and `{ id, deletedAt }` for deleted ones. */
 import { MAX_TOMBSTONE_COUNT } from '../constants/presetLimits.js';
 import { FACTORY_PRESETS, INIT_PRESET } from './factoryPresets.js';
-import { createNameAllocator, getNameKey } from './presetName.js';
+import { createNameAllocator, FACTORY_NAME_KEYS, getNameKey } from './presetName.js';
 import { toTimestamp } from './presetSchema.js';
 
 export const EMPTY_LIBRARY = { presets: [], tombstones: [] };
@@ -37,16 +37,17 @@ export function getNextTimestamp(currentTimeMs, ...knownRecords) {
 }
 
 /**
- * Returns `presets` with unique names. Of two presets with one name, the later-created gets a
- * suffix. The result is the same on every device, and `updatedAt` is left unchanged.
+ * Returns `presets` with unique names. A factory name gets a suffix, and so does the later-created
+ * of two presets with one name. The result is the same on every device, and `updatedAt` is unchanged.
  */
-export function resolveNameConflicts(presets) {
+function resolveNameConflicts(presets) {
   const names = presets.map(({ name }) => name);
-  if (new Set(names.map(getNameKey)).size === presets.length) {
+  const nameKeys = [...FACTORY_NAME_KEYS, ...names.map(getNameKey)];
+  if (new Set(nameKeys).size === nameKeys.length) {
     return presets;
   }
   const allocateName = createNameAllocator(names);
-  const seenKeys = new Set();
+  const seenKeys = new Set(FACTORY_NAME_KEYS);
   return [...presets]
     .sort((a, b) => compareStrings(a.createdAt, b.createdAt) || compareStrings(a.id, b.id))
     .map((preset) => {

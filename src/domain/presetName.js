@@ -4,7 +4,7 @@ import { FACTORY_PRESETS, INIT_PRESET } from './factoryPresets.js';
 const LINE_BREAKS_AND_CONTROLS = /[\p{Cc}\u2028\u2029]+/gu;
 const ONLY_INVISIBLE_CHARACTERS = /^[\s\p{Cf}]*$/u;
 
-const FACTORY_NAME_KEYS = new Set(
+export const FACTORY_NAME_KEYS = new Set(
   [INIT_PRESET, ...FACTORY_PRESETS].map(({ name }) => getNameKey(name))
 );
 

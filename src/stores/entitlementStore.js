@@ -52,6 +52,19 @@ export function createEntitlementStore({ entitlements, storage, host }, { notice
       }
     }
 
+    /** After a failed read, an answer from the app store is newer than the stored one. */
+    async function loadEntitlement() {
+      if (entitlements.isSoldUpFront || storedEntitlement.isReadable()) {
+        return;
+      }
+      const lastAnswer = await storedEntitlement.read();
+      if (answerCount === 0) {
+        set({ ...lastAnswer });
+      } else if (storedEntitlement.isReadable()) {
+        await storedEntitlement.write({ isUnlocked: get().isUnlocked });
+      }
+    }
+
     async function refreshEntitlement() {
       const answerCountAtRequest = answerCount;
       const isUnlocked = await entitlements.isUnlocked().catch(() => null);
@@ -87,14 +100,17 @@ export function createEntitlementStore({ entitlements, storage, host }, { notice
         if (entitlements.isSoldUpFront) {
           return;
         }
-        set({ ...(await storedEntitlement.read()) });
+        await loadEntitlement();
         unsubscribe = entitlements.subscribe(applyAnswer);
         refreshEntitlement();
       },
 
       dispose: () => unsubscribe?.(),
 
-      handleForeground() {
+      flush: storedEntitlement.flush,
+
+      async handleForeground() {
+        await loadEntitlement();
         refreshEntitlement();
       },
 

@@ -7,7 +7,6 @@ import {
   getChangedRecords,
   getNextTimestamp,
   getRecords,
-  indexById,
   mergeLibraries,
 } from '../domain/presetLibrary.js';
 import {
@@ -18,6 +17,7 @@ import {
   normalizeName,
 } from '../domain/presetName.js';
 import { createUserPreset, PATCH_SCHEMA } from '../domain/presetSchema.js';
+import { createOperationQueue } from './operationQueue.js';
 import { createPresetRepository } from './presetRepository.js';
 
 /**
@@ -28,15 +28,10 @@ import { createPresetRepository } from './presetRepository.js';
 export function createLibraryStore(services, { notice }) {
   const { createId, getCurrentTime } = services;
   const repository = services.presetRepository ?? createPresetRepository(services.storage, notice);
+  const enqueue = createOperationQueue();
   let storedLibrary = EMPTY_LIBRARY;
   let storedChangeCount = 0;
-  let lastOperation = Promise.resolve();
   let unsubscribe;
-
-  function enqueue(operation) {
-    lastOperation = lastOperation.then(operation);
-    return lastOperation;
-  }
 
   return createStore((set, get) => {
     const getLibrary = () => ({ presets: get().userPresets, tombstones: get().tombstones });
@@ -108,11 +103,12 @@ export function createLibraryStore(services, { notice }) {
       return { preset: findPreset(preset.id) ?? preset, isStored };
     }
 
-    async function addPreset(fields) {
-      if (isFull()) {
-        return { refusal: 'libraryFull' };
-      }
+    function commitUnderUniqueName(fields) {
       return commitPreset({ ...fields, name: getUniqueName(fields.name, get().userPresets) });
+    }
+
+    async function addPreset(fields) {
+      return isFull() ? { refusal: 'libraryFull' } : commitUnderUniqueName(fields);
     }
 
     return {
@@ -132,8 +128,15 @@ export function createLibraryStore(services, { notice }) {
       },
       dispose: () => unsubscribe?.(),
       flush: persistLibrary,
-      handleForeground: persistLibrary,
       retryStorage: persistLibrary,
+
+      /** A suspended process can miss the notification of another writer. */
+      async handleForeground() {
+        await persistLibrary();
+        if (repository.subscribe) {
+          await enqueue(reload);
+        }
+      },
 
       /** Overwrites the user preset that has this name, if there is one. */
       async savePreset(text, patch) {
@@ -179,12 +182,15 @@ export function createLibraryStore(services, { notice }) {
         return { preset, isStored: await commitChanges({ tombstones: [tombstone] }) };
       },
 
-      /** Undoes the deletion of `preset`, unless sync or an import has already brought it back. */
+      /**
+       * Undoes the deletion of `preset`, unless sync or an import has already brought it back. It
+       * may exceed the limit, because sync fills the room that a deletion frees at once.
+       */
       async restorePreset(preset) {
         const currentPreset = findPreset(preset.id);
         return currentPreset
           ? { preset: currentPreset, isStored: await persistLibrary() }
-          : addPreset(preset);
+          : commitUnderUniqueName(preset);
       },
 
       /** Imports all of `incomingPresets` or none; resolves with `presets` in place of `preset`. */
@@ -196,27 +202,15 @@ export function createLibraryStore(services, { notice }) {
         const presets = createImportedPresets(plan.entries, getLibrary(), {
           createId,
           currentTimeMs: getCurrentTime(),
+          isLibraryComplete: get().isReadable,
         });
         return { presets, isStored: await commitChanges({ presets }) };
       },
 
-      /**
-       * Merges records from sync. A newer local record stays, so a save during a run is not lost.
-       * New presets for which there is no room are skipped; edits and deletions never are.
-       */
-      async applySyncChanges({ presets = [], tombstones = [] }) {
-        const localPresets = indexById(get().userPresets);
-        const newPresets = presets.filter(({ id }) => !localPresets.has(id));
-        const editedPresets = presets.filter(({ id }) => localPresets.has(id));
-        const keptCount = mergeLibraries(getLibrary(), { presets: editedPresets, tombstones })
-          .presets.length;
-        const freeCount = Math.max(0, MAX_USER_PRESET_COUNT - keptCount);
-        mergeIntoState({
-          presets: [...editedPresets, ...newPresets.slice(0, freeCount)],
-          tombstones,
-        });
-        const skippedIds = newPresets.slice(freeCount).map(({ id }) => id);
-        return { isStored: await persistLibrary(), skippedIds };
+      /** Merges the records of a sync plan, and resolves to whether the result was stored. */
+      applySyncChanges(changes) {
+        mergeIntoState({ ...EMPTY_LIBRARY, ...changes });
+        return persistLibrary();
       },
     };
   });

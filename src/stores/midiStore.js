@@ -128,7 +128,9 @@ export function createMidiStore({ engine, midiDevices, storage, createId, host }
     function handleDeviceChange({ devices, disconnectedDeviceId }) {
       const disconnectedDevice = get().devices.find(({ id }) => id === disconnectedDeviceId);
       if (disconnectedDevice) {
-        stores.notice.getState().showNotice({ message: `${disconnectedDevice.name} disconnected` });
+        stores.notice
+          .getState()
+          .showBackgroundNotice({ message: `${disconnectedDevice.name} disconnected` });
       }
       set({ devices });
       updatePolling();
@@ -158,6 +160,7 @@ export function createMidiStore({ engine, midiDevices, storage, createId, host }
         clearTimeout(activityTimer);
       },
 
+      flush: storedMappings.flush,
       handleForeground: loadMappings,
 
       startLearn(path) {

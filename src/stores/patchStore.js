@@ -1,6 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 import { FIRST_LAUNCH_PRESET } from '../domain/currentPatch.js';
-import { EMPTY_HISTORY, recordStep, redoStep, undoStep } from '../domain/editHistory.js';
+import {
+  EMPTY_HISTORY,
+  prependStep,
+  recordStep,
+  redoStep,
+  undoStep,
+} from '../domain/editHistory.js';
 import { isPatchPath } from '../domain/knob.js';
 import { getParameter } from '../domain/parameterValue.js';
 import {
@@ -160,11 +166,16 @@ export function createPatchStore({ engine, storage, getCurrentTime, host }, { no
         return;
       }
       const snapshot = await storedPatch.read();
-      if (get().canUndo) {
-        storedPatch.storeChange(get());
-      } else {
+      if (!get().canUndo) {
         applySnapshot(snapshot ?? get());
+        return;
       }
+      // The user has worked since a failed read: that work stays, and undo reaches the stored edit.
+      if (snapshot) {
+        history = prependStep(history, snapshot);
+        openStep = null;
+      }
+      storedPatch.storeChange(get());
     }
 
     return {

@@ -1,10 +1,13 @@
 import { format } from 'date-fns/format';
 import { createStore } from 'zustand/vanilla';
 
-import { REFUSAL_MESSAGES } from '../domain/libraryMessages.js';
-import { getPresetFileName, serializePresetFile } from '../domain/presetFile.js';
+import { describeWriteFailure, REFUSAL_MESSAGES } from '../domain/libraryMessages.js';
+import { createExportFiles } from '../domain/presetFile.js';
 import { getProgramPresets } from '../domain/presetLibrary.js';
+import { ignoreOverlappingCalls } from './ignoreOverlappingCalls.js';
 import { createPresetImportSlice } from './presetImportSlice.js';
+
+const createSavedNotice = ({ name }) => ({ message: `Saved “${name}”` });
 
 /**
  * What the user does with presets, and the sheets that go with it. `dialog` is null,
@@ -16,23 +19,25 @@ export function createPresetActionsStore(services, stores) {
   const showNotice = (content) => notice.getState().showNotice(content);
   let unsubscribe;
 
-  /** Reports the result of a library action. A failed write has already shown its own notice. */
+  /** Reports the result of a library action. `createNotice(preset)` describes a success. */
   function reportResult({ preset, isStored, refusal }, createNotice) {
-    if (refusal) {
-      showNotice({ message: REFUSAL_MESSAGES[refusal], tone: 'error' });
-    } else if (isStored) {
+    if (isStored) {
       showNotice({ tone: 'info', ...createNotice(preset) });
+      return;
     }
+    const message = refusal ? REFUSAL_MESSAGES[refusal] : describeWriteFailure('your saved sounds');
+    showNotice({ message, tone: 'error' });
   }
 
-  async function exportPresets(name, presets) {
-    const fileName = getPresetFileName(name);
-    try {
-      await files.shareFile(fileName, serializePresetFile(presets));
-    } catch {
-      showNotice({ message: `Siang couldn’t share “${fileName}”. Try again.`, tone: 'error' });
+  const exportPresets = ignoreOverlappingCalls(async (name, presets) => {
+    for (const { fileName, text } of createExportFiles(name, presets)) {
+      try {
+        await files.shareFile(fileName, text);
+      } catch {
+        showNotice({ message: `Siang couldn’t share “${fileName}”. Try again.`, tone: 'error' });
+      }
     }
-  }
+  });
 
   async function restorePreset(preset) {
     const result = await library.getState().restorePreset(preset);
@@ -77,16 +82,17 @@ export function createPresetActionsStore(services, stores) {
       if (result.isStored === false) {
         notice.getState().dismissNotice();
         set({ dialog: { type: 'saveFailed', preset: result.preset } });
+      } else {
+        reportResult(result, createSavedNotice);
       }
-      reportResult(result, (preset) => ({ message: `Saved “${preset.name}”` }));
     },
 
     async retrySave(preset) {
       const isStored = await library.getState().retryStorage();
       if (isStored) {
         get().closeDialog();
-        showNotice({ message: `Saved “${preset.name}”`, tone: 'info' });
       }
+      reportResult({ preset, isStored }, createSavedNotice);
     },
 
     async renamePreset(preset, name) {
@@ -104,7 +110,7 @@ export function createPresetActionsStore(services, stores) {
       get().closeDialog();
       const result = await library.getState().deletePreset(id);
       // Undo is offered after a failed write too, because a later write stores the deletion.
-      reportResult({ ...result, isStored: true }, (preset) => ({
+      reportResult({ ...result, isStored: !result.refusal }, (preset) => ({
         message: `Deleted “${preset.name}”`,
         actionLabel: 'Undo',
         onAction: () => restorePreset(preset),

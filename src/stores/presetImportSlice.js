@@ -1,4 +1,5 @@
 import { PresetFileError, readPresetFile } from '../domain/presetFile.js';
+import { ignoreOverlappingCalls } from './ignoreOverlappingCalls.js';
 
 /**
  * The import flow of the presetActions store. Files are handled one at a time, in order of arrival.
@@ -11,7 +12,7 @@ import { PresetFileError, readPresetFile } from '../domain/presetFile.js';
  */
 export function createPresetImportSlice({ files }, { notice, entitlement, library }, set, get) {
   const queuedFiles = [];
-  let isPickerOpen = false;
+  const pickFiles = ignoreOverlappingCalls(() => files.pickFiles());
 
   async function readImport(file) {
     try {
@@ -41,7 +42,7 @@ export function createPresetImportSlice({ files }, { notice, entitlement, librar
 
   async function importFiles(getFiles) {
     try {
-      queuedFiles.push(...(await getFiles()));
+      queuedFiles.push(...((await getFiles()) ?? []));
     } catch {
       const message = 'Siang couldn’t open that file. Nothing was imported.';
       notice.getState().showNotice({ message, tone: 'error' });
@@ -50,19 +51,6 @@ export function createPresetImportSlice({ files }, { notice, entitlement, librar
     set({ queuedFileCount: queuedFiles.length });
     if (!get().currentImport) {
       await openNextFile();
-    }
-  }
-
-  async function pickFiles() {
-    // The system picker rejects a second request while it is open.
-    if (isPickerOpen) {
-      return [];
-    }
-    isPickerOpen = true;
-    try {
-      return await files.pickFiles();
-    } finally {
-      isPickerOpen = false;
     }
   }
 

@@ -1,6 +1,8 @@
 import debounce from 'lodash.debounce';
 
 import { MAX_STORED_VALUE_BYTES } from '../constants/presetLimits.js';
+import { describeWriteFailure } from '../domain/libraryMessages.js';
+import { createOperationQueue } from './operationQueue.js';
 
 const WRITE_DELAY_MS = 400;
 const MAX_WRITE_DELAY_MS = 3000;
@@ -38,14 +40,11 @@ async function keepUnparsableText(storage, key, text) {
  * succeeded, writes are refused, so content that was never seen is never overwritten.
  */
 export function createStoredValue({ storage, notice, key, schema, label }) {
-  let lastOperation = Promise.resolve();
+  const enqueue = createOperationQueue();
   let hasBeenRead = false;
   let hasReportedReadFailure = false;
-
-  function enqueue(operation) {
-    lastOperation = lastOperation.then(operation);
-    return lastOperation;
-  }
+  // `{ value }` while the latest write has failed.
+  let failedWrite = null;
 
   function showError(message) {
     notice.getState().showNotice({ message, tone: 'error' });
@@ -71,6 +70,8 @@ export function createStoredValue({ storage, notice, key, schema, label }) {
       try {
         const value = await readValue();
         hasBeenRead = true;
+        // A value from before this read would overwrite what the read has found.
+        failedWrite = null;
         return value;
       } catch {
         hasBeenRead = false;
@@ -94,26 +95,30 @@ export function createStoredValue({ storage, notice, key, schema, label }) {
     await storage.setItem(key, text);
   }
 
+  async function attemptWrite(value) {
+    try {
+      await writeValue(value);
+      failedWrite = null;
+      return true;
+    } catch {
+      failedWrite = { value };
+      showError(describeWriteFailure(label));
+      return false;
+    }
+  }
+
   /** Resolves to whether `value` was stored. It supersedes a debounced value. */
   function write(value) {
     writeDebounced.cancel();
-    return enqueue(async () => {
-      try {
-        await writeValue(value);
-        return true;
-      } catch {
-        showError(`Siang couldn’t store ${label} on this device. Changes last until it closes.`);
-        return false;
-      }
-    });
+    return enqueue(() => attemptWrite(value));
   }
 
   const writeDebounced = debounce(write, WRITE_DELAY_MS, { maxWait: MAX_WRITE_DELAY_MS });
 
-  /** Writes the debounced value now, and resolves when every operation has finished. */
+  /** Writes a debounced or failed value now, and resolves when every operation has finished. */
   async function flush() {
     writeDebounced.flush();
-    await lastOperation;
+    await enqueue(() => failedWrite && attemptWrite(failedWrite.value));
   }
 
   return { read, write, writeDebounced, flush, isReadable: () => hasBeenRead };

@@ -102,9 +102,7 @@ export function createSyncRunner(services, { library, notice }, { storageKey, ge
     const plan = planSync({ library: getLibrary(), directory: snapshot, baseline });
     const hasChangedLibrary = getRecords(plan.libraryChanges).length > 0;
     const { applySyncChanges, flush } = library.getState();
-    const isStored = hasChangedLibrary
-      ? (await applySyncChanges(plan.libraryChanges)).isStored
-      : await flush();
+    const isStored = await (hasChangedLibrary ? applySyncChanges(plan.libraryChanges) : flush());
     await yieldIfDue();
     if (!isStored) {
       return { failure: 'storage', hasChangedLibrary };

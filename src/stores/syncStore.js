@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { toTimestamp } from '../domain/presetSchema.js';
 import { describeConflictCopies, describeSkippedPresets } from '../domain/syncStatusText.js';
+import { ignoreOverlappingCalls } from './ignoreOverlappingCalls.js';
 import { publishUserMenu } from './publishUserMenu.js';
 import { createSyncRunner } from './syncRunner.js';
 
@@ -21,6 +22,7 @@ export function createSyncStore(services, stores) {
   let isActive = false;
 
   const getCloudUri = () => (isActive ? settings.getState().syncFolderUri : null);
+  const pickDirectory = ignoreOverlappingCalls(() => syncDirectory.pickDirectory());
   const cloudRunner = createSyncRunner(services, stores, {
     storageKey: 'cloudSyncState',
     getUri: getCloudUri,
@@ -39,12 +41,8 @@ export function createSyncStore(services, stores) {
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let unsubscribeFunctions = [];
 
-  /** Sync runs unasked, so it never displaces an error or an offer to undo. */
   function showBackgroundNotice(message, tone) {
-    const { notice: currentNotice, showNotice } = notice.getState();
-    if (currentNotice?.tone !== 'error' && !currentNotice?.onAction) {
-      showNotice({ message, tone });
-    }
+    notice.getState().showBackgroundNotice({ message, tone });
   }
 
   /** The menu is also written once per launch, in case a plug-in was stopped before it could. */
@@ -201,7 +199,7 @@ export function createSyncStore(services, stores) {
       async chooseDirectory() {
         let directory;
         try {
-          directory = await syncDirectory.pickDirectory();
+          directory = await pickDirectory();
         } catch {
           notice.getState().showNotice({
             tone: 'error',

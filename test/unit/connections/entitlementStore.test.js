@@ -55,6 +55,17 @@ describe('at launch', () => {
     expect(getEntitlement().isUnlocked).toBe(true);
   });
 
+  test('a purchase that could not be read is read again in the foreground', async () => {
+    const { storage } = (await launchApp('unlocked')).services;
+    storage.failReads('entitlement');
+    const { getEntitlement } = await launchApp('unreachable', { storage });
+    storage.restore();
+
+    await getEntitlement().handleForeground();
+
+    expect(getEntitlement().isUnlocked).toBe(true);
+  });
+
   test('an app that is sold up front is unlocked before any answer', async () => {
     const entitlements = { isSoldUpFront: true, isUnlocked: () => new Promise(() => {}) };
 

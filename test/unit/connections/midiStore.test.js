@@ -1,5 +1,6 @@
 import { createMemoryStorage } from '../../../dev/memoryStorage.js';
 import { VIRTUAL_CONTROLLER } from '../../../dev/simulatedMidiDevices.js';
+import { runStoreAction } from '../../../src/stores/createStores.js';
 import { POLL_INTERVAL_MS, STOP_DELAY_MS } from '../../../src/stores/enginePoller.js';
 import { ACTIVITY_DURATION_MS } from '../../../src/stores/midiStore.js';
 import { createTestStores } from '../../support/createTestStores.js';
@@ -110,6 +111,19 @@ describe('stored mappings', () => {
     expect(app.getMappingLabels()).toEqual(['cutoff 74']);
   });
 
+  test('are written when the app leaves the foreground after a failed write', async () => {
+    const storage = createStorage([]);
+    const app = await launchApp(storage);
+    storage.failWrites();
+    app.learnMapping('cutoff', 74);
+    await jest.advanceTimersByTimeAsync(0);
+    storage.restore();
+
+    await runStoreAction(app.stores, 'flush');
+
+    expect((await launchApp(storage)).getMappingLabels()).toEqual(['cutoff 74']);
+  });
+
   test('survive a failed read, and merge with those learned meanwhile', async () => {
     const storage = createStorage([CUTOFF_MAPPING]);
     storage.failReads('midiMappings');
@@ -167,4 +181,14 @@ test('the activity light goes off shortly after the last message', async () => {
   jest.advanceTimersByTime(ACTIVITY_DURATION_MS);
 
   expect(getMidi().isReceiving).toBe(false);
+});
+
+test('a disconnect does not displace an offer to undo', async () => {
+  const { services, stores } = await launchApp();
+  services.midiDevices.connectDevice(VIRTUAL_CONTROLLER);
+  stores.notice.getState().showNotice({ message: 'Deleted', onAction: () => {} });
+
+  services.midiDevices.disconnectDevice(VIRTUAL_CONTROLLER.id);
+
+  expect(stores.notice.getState().notice.message).toBe('Deleted');
 });

@@ -145,17 +145,35 @@ describe('a launch', () => {
 
     expect(getState().patch).toEqual(FIRST_LAUNCH_PRESET.patch);
   });
+});
 
-  test('restores the edit on returning to the foreground after a failed read', async () => {
+describe('after a launch that could not read the unsaved edit', () => {
+  async function launchWithFailedRead() {
     const context = await launchWithInit();
     context.getState().setParameter('cutoff', 800);
     context.services.storage.failReads('currentPatch');
-    const { getState } = await relaunch(context);
+    const nextContext = await relaunch(context);
     context.services.storage.restore();
+    return nextContext;
+  }
+
+  test('a return to the foreground restores it', async () => {
+    const { getState } = await launchWithFailedRead();
 
     await getState().handleForeground();
 
     expect(getState().patch.cutoff).toBe(800);
+  });
+
+  test('it becomes the oldest undo step if the user has moved on', async () => {
+    const { getState } = await launchWithFailedRead();
+    getState().setParameter('drive', 0.5);
+
+    await getState().handleForeground();
+    getState().undo();
+    getState().undo();
+
+    expect(getState()).toMatchObject({ preset: INIT_PRESET, patch: { cutoff: 800 } });
   });
 });
 

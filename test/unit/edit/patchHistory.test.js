@@ -186,6 +186,20 @@ describe('undo and redo', () => {
 
     expect(getState().patch.glide).toBe(1);
   });
+
+  test('an unsaved edit outlasts more preset loads than the history holds', async () => {
+    const { getState, stores } = await launchWithInit();
+    getState().setParameter('cutoff', 800);
+    for (let loadCount = 0; loadCount <= MAX_UNDO_STEP_COUNT; loadCount += 1) {
+      stores.presetActions.getState().loadAdjacentPreset(1);
+    }
+
+    while (getState().canUndo) {
+      getState().undo();
+    }
+
+    expect(getState()).toMatchObject({ preset: INIT_PRESET, patch: { cutoff: 800 } });
+  });
 });
 
 describe('Compare', () => {

@@ -1,7 +1,13 @@
 import { INIT_PRESET } from '../../../src/domain/factoryPresets.js';
 import { planImport } from '../../../src/domain/importPlan.js';
 import { describeImportOutcome, summarizeImport } from '../../../src/domain/libraryMessages.js';
-import { buildId, buildPreset, buildPresets, getNames } from '../../support/presetBuilders.js';
+import {
+  BUILD_TIMESTAMP,
+  buildId,
+  buildPreset,
+  buildPresets,
+  getNames,
+} from '../../support/presetBuilders.js';
 import { createStorageWithPresets, createTestLibrary } from './createTestLibrary.js';
 
 const LOCAL_PAD = buildPreset(1, 'My Pad', { patch: { cutoff: 100 } });
@@ -81,6 +87,14 @@ test('a factory id is exchanged for a new one', async () => {
   const presets = await importPresets([buildPreset(2, 'Tide', { id: INIT_PRESET.id })]);
 
   expect(presets[1].id).not.toBe(INIT_PRESET.id);
+});
+
+test('a preset with the maximum timestamp gets the current time, so that an edit can be newer', async () => {
+  const lastPreset = buildPreset(2, 'Tide', { updatedAt: '9999-12-31T23:59:59.999Z' });
+
+  const [, importedPreset] = await importPresets([lastPreset]);
+
+  expect(importedPreset.updatedAt).toBe(BUILD_TIMESTAMP);
 });
 
 describe('the summary', () => {

@@ -77,6 +77,19 @@ describe('after a failed read', () => {
     expect(await getNamesAfterRelaunch(storage)).toEqual(['Old Pad', 'Old Pad 2']);
   });
 
+  test('an imported backup does not overwrite the stored edit of its sound', async () => {
+    const { getState, storage } = await launchWithUnreadableKey('presets');
+    const backup = buildPreset(1, 'Old Pad', { patch: { cutoff: 300 } });
+
+    await getState().importPresets([backup]);
+
+    storage.restore();
+    expect(await getPresetsAfterRelaunch(storage)).toMatchObject([
+      STORED_PRESET,
+      { name: 'Old Pad 2', patch: backup.patch },
+    ]);
+  });
+
   test('pending presets stay stored when the merged library cannot be written', async () => {
     const { getState, storage } = await launchWithUnreadableKey('presets');
     await getState().savePreset('New Pad', INIT_PATCH);

@@ -3,7 +3,7 @@ import { FACTORY_PRESETS, INIT_PRESET } from '../../../src/domain/factoryPresets
 import { readPresetFile, serializePresetFile } from '../../../src/domain/presetFile.js';
 import { createTestStores } from '../../support/createTestStores.js';
 import { createFakeFiles, createTextFile } from '../../support/fakeFiles.js';
-import { buildPreset, getNames } from '../../support/presetBuilders.js';
+import { buildPreset, buildPresets, getNames } from '../../support/presetBuilders.js';
 import { createStorageWithPresets } from './createTestLibrary.js';
 
 const PAD = buildPreset(1, 'My Pad');
@@ -52,6 +52,32 @@ describe('saving', () => {
   });
 });
 
+describe('when a repository fails without a notice of its own', () => {
+  const presetRepository = {
+    load: async () => ({
+      library: { presets: [PAD], tombstones: [] },
+      isComplete: true,
+      invalidCount: 0,
+    }),
+    store: async () => false,
+  };
+
+  test.each([
+    ['a rename', (actions) => actions.renamePreset(PAD, 'Tide')],
+    ['a duplicate', (actions) => actions.duplicatePreset(PAD)],
+    [
+      'a retried save',
+      (actions) => actions.saveCurrentPatch('Tide').then(() => actions.retrySave(PAD)),
+    ],
+  ])('%s shows an error', async (_, runAction) => {
+    const { getActions, getNotice } = await launchApp({ presetRepository });
+
+    await runAction(getActions());
+
+    expect(getNotice()?.tone).toBe('error');
+  });
+});
+
 describe('exporting', () => {
   test('a Thai name with a slash round-trips under a valid file name', async () => {
     const { stores, files, getActions } = await launchApp();
@@ -70,6 +96,24 @@ describe('exporting', () => {
     await getActions().exportPresetPack();
 
     expect(files.sharedFiles[0].name).toBe('Siang sounds 2027-01-10.stpzmx');
+  });
+
+  test('a second tap opens no second share sheet', async () => {
+    const { files, getActions } = await launchApp();
+
+    await Promise.all([getActions().exportPresetPack(), getActions().exportPresetPack()]);
+
+    expect(files.sharedFiles).toHaveLength(1);
+  });
+
+  test('a library above the limit is exported as packs that can be imported', async () => {
+    const storage = createStorageWithPresets(buildPresets(1001));
+    const { files, getActions } = await launchApp({ storage });
+
+    await getActions().exportPresetPack();
+
+    const packs = await Promise.all(files.sharedFiles.map(readPresetFile));
+    expect(packs.map((pack) => pack.length)).toEqual([1000, 1]);
   });
 
   test('a failed share shows an error', async () => {

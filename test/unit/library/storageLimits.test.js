@@ -62,7 +62,7 @@ test('the oldest tombstones are dropped so that the rest fit in one stored value
     deletedAt: new Date(index).toISOString(),
   }));
 
-  const { isStored } = await getState().applySyncChanges({ tombstones });
+  const isStored = await getState().applySyncChanges({ tombstones });
 
   expect(isStored).toBe(true);
   expect(getState().tombstones).toHaveLength(MAX_TOMBSTONE_COUNT);

@@ -81,3 +81,28 @@ test('writes only the last of several debounced values', async () => {
 
   expect(setItem.mock.calls).toEqual([['note', '"second"']]);
 });
+
+test('a flush repeats a write that failed', async () => {
+  const { storedText, storage } = createStoredText();
+  await storedText.read();
+  storage.failWrites();
+  await storedText.write('new');
+  storage.restore();
+
+  await storedText.flush();
+
+  expect(storage.items.get('note')).toBe('"new"');
+});
+
+test('a flush does not repeat a failed write that a later one superseded', async () => {
+  const { storedText, storage } = createStoredText();
+  await storedText.read();
+  storage.failWrites();
+  await storedText.write('first');
+  storage.restore();
+  storedText.writeDebounced('second');
+
+  await storedText.flush();
+
+  expect(storage.items.get('note')).toBe('"second"');
+});

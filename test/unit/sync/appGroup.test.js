@@ -33,6 +33,17 @@ test('a sound from another device reaches an open plug-in', async () => {
   expect(getNames(plugIn.getState().userPresets)).toEqual(['Bell', 'Pad']);
 });
 
+test('a plug-in that missed a notification catches up when its editor is shown', async () => {
+  const { app, plugIn } = await launchAppAndPlugIn();
+  const { syncDirectory } = app.services;
+  jest.spyOn(syncDirectory, 'notifySharedDirectoryChanged').mockReturnValue();
+  await app.savePreset('Bell');
+
+  await plugIn.getState().handleForeground();
+
+  expect(getNames(plugIn.getState().userPresets)).toEqual(['Bell', 'Pad']);
+});
+
 test('a deletion in the plug-in reaches another device', async () => {
   const { app, plugIn, otherDevice } = await launchAppAndPlugIn();
   const { userPresets, deletePreset } = plugIn.getState();

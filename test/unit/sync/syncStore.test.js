@@ -220,6 +220,15 @@ describe('choosing a directory', () => {
     expect([cloudDirectory.files.size, device.getPresets().length]).toEqual([1, 2]);
   });
 
+  test('a second tap opens no second picker', async () => {
+    const { services, getSyncState } = await launchDevice();
+    const pickDirectory = jest.spyOn(services.syncDirectory, 'pickDirectory');
+
+    await Promise.all([getSyncState().chooseDirectory(), getSyncState().chooseDirectory()]);
+
+    expect(pickDirectory).toHaveBeenCalledTimes(1);
+  });
+
   test.each([
     ['cancelled', async () => null],
     ['failing', () => Promise.reject(new Error('refused'))],
