@@ -14,7 +14,15 @@ export async function createTouchscreen(page) {
   const dispatch = (type, touchPoints) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
 
+  /** Moves a finger that is down to `point`, in one event. */
+  function place(id, point) {
+    touchesById.set(id, { id, ...point });
+    return dispatch('touchMove', [...touchesById.values()]);
+  }
+
   return {
+    place,
+
     /** Puts one finger on each point, in a single event, and returns their ids. */
     async press(...points) {
       const firstId = Math.max(0, ...touchesById.keys()) + 1;
@@ -29,8 +37,7 @@ export async function createTouchscreen(page) {
       for (const progress of MOVE_STEPS) {
         const x = start.x + progress * (point.x - start.x);
         const y = start.y + progress * (point.y - start.y);
-        touchesById.set(id, { id, x, y });
-        await dispatch('touchMove', [...touchesById.values()]);
+        await place(id, { x, y });
       }
     },
 
