@@ -32,7 +32,8 @@ class AudioUnitProcessor extends AudioWorkletProcessor {
     this.touchedAddresses = new Set();
     this.isActive = true;
     this.port.onmessage = ({ data: { name, args } }) => {
-      const targets = [this, this.unit, this.unit.binding];
+      // Both have a `setParameter`; the page sends the binding's, which takes an index.
+      const targets = [this, this.unit.binding, this.unit];
       targets.find((target) => name in target)[name](...args);
     };
   }
