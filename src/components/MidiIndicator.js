@@ -9,7 +9,7 @@ import AppText from './ui/AppText.js';
 const LIGHT_SIZE = 8;
 
 /** A light that is on while MIDI arrives. It is absent when nothing can send any. */
-export default function MidiIndicator({ style }) {
+export default function MidiIndicator() {
   const { host } = useServices();
   const { colors } = useTheme();
   const deviceCount = useAppStore('midi', (state) => state.devices.length);
@@ -28,7 +28,7 @@ export default function MidiIndicator({ style }) {
       accessible
       role="img"
       aria-label={`MIDI, ${isReceiving ? 'receiving' : sourceText}`}
-      style={[styles.indicator, style]}
+      style={styles.indicator}
     >
       <View style={[styles.light, lightStyle]} />
       <AppText variant="label" tone={isReceiving ? 'signal' : 'muted'}>

@@ -12,6 +12,8 @@ import { trackRenders } from '../support/trackRenders.js';
 jest.useFakeTimers();
 
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTime(durationMs));
+const getPatchOverview = () =>
+  screen.getByTestId('patch-overview', { includeHiddenElements: true });
 const getNotes = (engineFunction) => engineFunction.mock.calls.map(([note]) => note);
 
 /** Opens Play with Init, whose keyboard spans C3 to C6. */
@@ -167,6 +169,25 @@ describe('the scope and meter', () => {
     expect(scopeTrace).toHaveAnimatedProps({ d: 'M0 19L300 81' });
     expect(screen.getByTestId('meter-left')).toHaveAnimatedStyle({ transform: [{ scaleY: 1 }] });
     expect(getRenderedNames()).toEqual([]);
+  });
+
+  test("show the patch's signal path while nothing sounds", async () => {
+    const { stores } = await renderPlay();
+
+    act(() => stores.patch.getState().selectEffect(1, 'Reverb'));
+
+    expect(getPatchOverview()).toHaveTextContent('AnalogLow PassAmpReverb');
+  });
+
+  test('hide the signal path until two seconds after a sound ends', async () => {
+    const { engine } = await renderPlay();
+
+    engine.getMeter.mockReturnValue({ left: 0, right: 0, isClipping: false, voiceCount: 0 });
+    await advanceTime(1500);
+    expect(getPatchOverview()).toHaveAnimatedStyle({ opacity: 0 });
+
+    await advanceTime(1500);
+    expect(getPatchOverview()).toHaveAnimatedStyle({ opacity: 1 });
   });
 
   test('show clipping', async () => {

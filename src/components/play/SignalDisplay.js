@@ -1,22 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { SPACING } from '../../constants/theme.js';
+import { getTuningLabel } from '../../domain/tuningLabel.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
 import { useMeterReading } from '../../hooks/useMeterReading.js';
 import { useParameterValue } from '../../hooks/useParameter.js';
 import { useServices } from '../../hooks/useServices.js';
 import MidiIndicator from '../MidiIndicator.js';
 import Scope from '../Scope.js';
-import AppText from '../ui/AppText.js';
+import Badge from '../ui/Badge.js';
 import HostBadge from './HostBadge.js';
 import LevelMeter from './LevelMeter.js';
+import PatchOverview from './PatchOverview.js';
 import TuningBadge from './TuningBadge.js';
 import VoiceCounter from './VoiceCounter.js';
 
-/** The scope with its status corners, and the level meter beside it. */
+/** The scope with its row of statuses, and the level meter beside it. */
 export default function SignalDisplay() {
   const { host } = useServices();
   const hasHostTempo = useAppStore('performance', (state) => state.hostTempo !== null);
+  const tuningLabel = useAppStore('performance', (state) => getTuningLabel(state.tuning));
   const modelName = useParameterValue('model');
   const reading = useMeterReading();
   const clipStyle = useAnimatedStyle(() => ({ opacity: reading.get().isClipping ? 1 : 0 }));
@@ -24,20 +27,21 @@ export default function SignalDisplay() {
   return (
     <View style={styles.display}>
       <View style={styles.scope}>
-        <Scope title={modelName} />
-        <View style={[styles.statusRow, styles.topRow]}>
-          <Animated.View aria-hidden testID="clip-label" style={clipStyle}>
-            <AppText variant="label" tone="danger">
-              Clip
-            </AppText>
-          </Animated.View>
+        <Scope
+          title={tuningLabel === '' && modelName}
+          renderOverlay={(size) => <PatchOverview size={size} reading={reading} />}
+        />
+        <View style={styles.statusRow}>
+          <View style={styles.tuning}>
+            <TuningBadge label={tuningLabel} />
+          </View>
+          {host && !hasHostTempo && <HostBadge />}
+          <MidiIndicator />
           <VoiceCounter reading={reading} />
         </View>
-        <View style={[styles.statusRow, styles.bottomRow]}>
-          {host && !hasHostTempo && <HostBadge />}
-          <TuningBadge />
-          <MidiIndicator style={styles.midiIndicator} />
-        </View>
+        <Animated.View aria-hidden testID="clip-label" style={[styles.clip, clipStyle]}>
+          <Badge label="CLIP" tone="danger" />
+        </Animated.View>
       </View>
       <LevelMeter reading={reading} />
     </View>
@@ -47,8 +51,16 @@ export default function SignalDisplay() {
 const styles = StyleSheet.create({
   display: { flex: 1, flexDirection: 'row', gap: SPACING.sm },
   scope: { flex: 1 },
-  statusRow: { position: 'absolute', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  topRow: { top: 7, right: SPACING.md },
-  bottomRow: { bottom: 7, left: SPACING.sm, right: SPACING.md },
-  midiIndicator: { marginLeft: 'auto' },
+  statusRow: {
+    position: 'absolute',
+    top: 5,
+    left: 6,
+    right: SPACING.md,
+    height: 20,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
+  tuning: { flex: 1, flexDirection: 'row' },
+  clip: { position: 'absolute', bottom: 6, right: 6 },
 });

@@ -1,15 +1,13 @@
 import { useState } from 'react';
-import { getTuningLabel } from '../../domain/tuningLabel.js';
-import { useAppStore } from '../../hooks/useAppStore.js';
+import { StyleSheet } from 'react-native';
 import TuningSheet from '../settings/TuningSheet.js';
 import Badge from '../ui/Badge.js';
 import Touchable from '../ui/Touchable.js';
 
 const HIT_SLOP = 12;
 
-/** Names the tuning whenever it is not standard concert pitch, and opens its editor. */
-export default function TuningBadge() {
-  const label = useAppStore('performance', (state) => getTuningLabel(state.tuning));
+/** Shows the `label` of getTuningLabel unless it is empty, and opens the tuning editor. */
+export default function TuningBadge({ label }) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>
@@ -19,6 +17,7 @@ export default function TuningBadge() {
           accessibilityHint="Changes the tuning"
           hitSlop={HIT_SLOP}
           onPress={() => setIsSheetVisible(true)}
+          style={styles.badge}
         >
           <Badge label={label} tone="accent" />
         </Touchable>
@@ -27,3 +26,7 @@ export default function TuningBadge() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: { flexShrink: 1 },
+});
