@@ -32,6 +32,20 @@ const SECONDARY_PATHS = [
   'filterEnv.release',
 ];
 
+// These knobs change the loudness about as much as the timbre, so they move less.
+const LEVEL_SENSITIVE_SCALE = 0.3;
+const LEVEL_SENSITIVE_PATHS_BY_MODEL = {
+  Noise: ['edit2'],
+  Perc: ['edit1'],
+  Metal: ['edit1', 'edit2'],
+  'FM FB': ['edit1'],
+  Modal: ['edit1'],
+  Bowed: ['edit1', 'edit2'],
+};
+
+// These set the length of a delay line, and so an echo's rhythm or which notes an effect reinforces.
+const DELAY_LENGTH_KEYS = ['delayTimeMs', 'preDelayMs', 'roomSize'];
+
 // Repeated variations never move a knob out of these parts of its travel, which would silence the
 // patch or make it ring.
 const SAFE_RANGES = {
@@ -53,6 +67,7 @@ function getEffectPaths(patch) {
   return patch.fx.flatMap(({ type }, slotIndex) =>
     EFFECTS_BY_TYPE[type].parameters
       .filter(({ kind, unit }) => kind === 'number' && unit !== 'dB')
+      .filter(({ key }) => !DELAY_LENGTH_KEYS.includes(key))
       .map(({ key }) => `fx.${slotIndex}.${type}.${key}`)
   );
 }
@@ -71,7 +86,18 @@ function getAllowedRange(patch, { path, key = path }, position) {
   return { min: Math.min(min, position), max: Math.max(max, position) };
 }
 
-function varyParameter(patch, path, offset) {
+function isLevelSensitive({ model, filterType, ampEnv }, path) {
+  if (path === 'cutoff') {
+    return filterType !== 'LP';
+  }
+  if (path === 'ampEnv.decay') {
+    return ampEnv.sustain === 0;
+  }
+  return Boolean(LEVEL_SENSITIVE_PATHS_BY_MODEL[model]?.includes(path));
+}
+
+function varyParameter(patch, path, unscaledOffset) {
+  const offset = unscaledOffset * (isLevelSensitive(patch, path) ? LEVEL_SENSITIVE_SCALE : 1);
   const parameter = getParameter(path);
   const position = toNormalizedValue(parameter, getPatchValue(patch, path));
   const { min, max } = getAllowedRange(patch, parameter, position);

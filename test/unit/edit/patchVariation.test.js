@@ -69,6 +69,20 @@ test('a variation leaves glide, drive and an instant attack at zero', () => {
   expect(variation).toMatchObject({ glide: 0, drive: 0, ampEnv: { attack: 0 } });
 });
 
+test('a variation moves a high pass cutoff, which also sets the level, less than a low pass one', () => {
+  const getVariedCutoff = (filterType) =>
+    createPatchVariation(createPatch({ filterType, cutoff: 1000 }), () => 0.9).cutoff;
+
+  expect(getVariedCutoff('HP')).toBeGreaterThan(1000);
+  expect(getVariedCutoff('HP')).toBeLessThan(getVariedCutoff('LP'));
+});
+
+test('a variation keeps the time of an echo', () => {
+  const patch = createPatch({ fx: [{ type: 'Delay', params: { delayTimeMs: 300 } }] });
+
+  expect(createPatchVariation(patch, () => 0.9).fx[0].params.delayTimeMs).toBe(300);
+});
+
 test('repeated variations neither close the filter nor make it ring', () => {
   const getRandom = createSeededRandom(SEED).getFraction;
   let patch = { ...INIT_PATCH, resonance: 0.5 };
