@@ -16,7 +16,7 @@ export default function ScreenHeader({ title, actions }) {
             {title}
           </AppText>
         ) : (
-          <PresetStepper style={isWide && styles.wideStepper} />
+          <PresetStepper />
         )}
       </View>
       {actions}
@@ -28,5 +28,4 @@ export default function ScreenHeader({ title, actions }) {
 const styles = StyleSheet.create({
   header: { height: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   leading: { flex: 1 },
-  wideStepper: { maxWidth: 310 },
 });

@@ -33,7 +33,7 @@ export const THEMES = {
       danger: '#B42318',
       onAccent: '#FFFDF8',
       selected: '#F5E2C0',
-      scrim: '#1E243399',
+      scrim: '#2B211099',
       knobTop: '#FFFFFF',
       knobBottom: '#E4DCC8',
       keyBed: '#BFB49A',

@@ -1,7 +1,8 @@
 import { getParameter } from './parameterValue.js';
 
+/** No-break spaces keep each number on the line of its word. */
 function describeController({ cc, channel }) {
-  return `CC ${cc} on channel ${channel}`;
+  return `CC\u00A0${cc} on\u00A0channel\u00A0${channel}`;
 }
 
 /**

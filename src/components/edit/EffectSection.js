@@ -6,11 +6,11 @@ import { getEffectControlPaths } from '../../domain/editControls.js';
 import { useAudiblePatch } from '../../hooks/useParameter.js';
 import { useStores } from '../../hooks/useStores.js';
 import EffectGraph from '../graphs/EffectGraph.js';
+import SwitchButton from '../play/SwitchButton.js';
 import AppText from '../ui/AppText.js';
 import EditSection from './EditSection.js';
 import EffectPickerSheet from './EffectPickerSheet.js';
 import EmptySlot from './EmptySlot.js';
-import ParameterToggle from './ParameterToggle.js';
 import PickerButton from './PickerButton.js';
 import SelectorRow from './SelectorRow.js';
 
@@ -37,10 +37,10 @@ export default function EffectSection({ slotIndex, header, leading }) {
         {leading}
         <PickerButton
           name={`${slotName} effect`}
-          text={EFFECTS_BY_TYPE[type].label}
+          text={isEmpty ? EFFECTS_BY_TYPE.None.label : type}
           onPress={openPicker}
         />
-        {syncPath && <ParameterToggle path={syncPath} />}
+        {syncPath && <SwitchButton path={syncPath} />}
       </SelectorRow>
     </>
   );

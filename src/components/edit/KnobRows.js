@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { splitIntoRows } from '../../domain/editLayout.js';
 import ParameterKnob from '../knob/ParameterKnob.js';
-import ParameterToggle from './ParameterToggle.js';
+import SwitchButton from '../play/SwitchButton.js';
 
 /** Lays out the controls of `paths` in even rows. `togglePath` is drawn as a button, not a knob. */
 export default function KnobRows({
@@ -17,7 +17,7 @@ export default function KnobRows({
   const renderControl = (path) =>
     path === togglePath ? (
       <View key={path} style={styles.toggleCell}>
-        <ParameterToggle path={path} />
+        <SwitchButton path={path} />
       </View>
     ) : (
       <ParameterKnob

@@ -47,13 +47,14 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
   banner: {
-    maxWidth: 480,
+    width: '100%',
+    maxWidth: 440,
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: 6,
     paddingLeft: SPACING.md,
@@ -65,5 +66,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.28)',
   },
-  message: { flexShrink: 1, fontSize: 14, lineHeight: 20 },
+  message: { flex: 1, fontSize: 14, lineHeight: 20 },
 });

@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +8,7 @@ import { useStores } from '../../hooks/useStores.js';
 import Banner from './Banner.js';
 
 // Below the header the toast is clear of the tabs, the keys and the software keyboard.
-const HEADER_CLEARANCE = 56;
+const HEADER_CLEARANCE = 52;
 
 export default function NoticeToast() {
   const insets = useSafeAreaInsets();
@@ -33,7 +33,7 @@ export default function NoticeToast() {
   return (
     <Banner
       key={notice.message}
-      icon={isError ? CircleAlert : CircleCheck}
+      icon={isError ? CircleAlert : Info}
       tone={isError ? 'danger' : 'signal'}
       message={notice.message}
       actionLabel={notice.actionLabel}

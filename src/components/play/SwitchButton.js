@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { CONTROL_HEIGHT, RADII, withOpacity } from '../../constants/theme.js';
-import { getParameter } from '../../domain/parameterValue.js';
+import { fromEngineValue, getParameter } from '../../domain/parameterValue.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
 import { useParameterControl, useParameterValue } from '../../hooks/useParameter.js';
 import { useTheme } from '../../hooks/useTheme.js';
@@ -9,16 +9,16 @@ import Touchable from '../ui/Touchable.js';
 
 const LIGHT_SIZE = 7;
 
-/** A button with an indicator light, for the boolean row `path` of the parameter table. */
+/** A button with an indicator light, for the on/off row `path` of the parameter table. */
 export default function SwitchButton({ path, style }) {
   const { colors } = useTheme();
-  const { label, name } = getParameter(path);
-  const isOn = useParameterValue(path);
+  const parameter = getParameter(path);
+  const isOn = Boolean(useParameterValue(path));
   const { setValue } = useParameterControl(path);
   const playTick = useHaptics();
 
   function handlePress() {
-    setValue(!isOn);
+    setValue(fromEngineValue(parameter, isOn ? 0 : 1));
     playTick();
   }
 
@@ -28,14 +28,14 @@ export default function SwitchButton({ path, style }) {
   return (
     <Touchable
       role="switch"
-      label={name}
+      label={parameter.name}
       isSelected={isOn}
       onPress={handlePress}
       style={[styles.button, { backgroundColor: isOn ? colors.selected : colors.raised }, style]}
     >
       <View style={[styles.light, lightStyle]} />
       <AppText variant="button" tone={isOn ? 'accent' : 'text'}>
-        {label}
+        {parameter.label}
       </AppText>
     </Touchable>
   );

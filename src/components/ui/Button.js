@@ -35,7 +35,7 @@ export default function Button({
       label={accessibilityLabel}
       isSelected={isSelected}
       isDisabled={isDisabled || isBusy}
-      aria-busy={isBusy}
+      isBusy={isBusy}
       style={[styles.button, isLarge && styles.large, { backgroundColor: colors[fill] }, style]}
       {...touchableProps}
     >

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE } from '../../constants/theme.js';
 
@@ -9,6 +9,11 @@ const MAX_PRESS_DURATION_MS = 60000;
 const CHECKABLE_ROLES = ['checkbox', 'radio', 'switch'];
 const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 
+/** Android reports Enter or Space on a focused view as a click that has no pointer. */
+function isAndroidKeyClick({ nativeEvent, target, currentTarget }) {
+  return Platform.OS === 'android' && !nativeEvent.pointerType && target === currentTarget;
+}
+
 /**
  * The base of every tappable control. It uses a gesture so that it responds while other fingers
  * hold keys; on Android, Pressable receives no touch that begins after another one.
@@ -17,6 +22,7 @@ export default function Touchable({
   label,
   role = 'button',
   isDisabled = false,
+  isBusy,
   isSelected,
   hitSlop = DEFAULT_HIT_SLOP,
   onPress,
@@ -56,13 +62,19 @@ export default function Touchable({
         accessibilityLabel={label}
         accessibilityActions={ACTIVATE_ACTIONS}
         onAccessibilityAction={() => !isDisabled && onPress?.()}
+        onClick={(event) => !isDisabled && isAndroidKeyClick(event) && onPress?.()}
+        aria-busy={isBusy}
         aria-disabled={isDisabled}
         {...{ [selectionProp]: isSelected }}
         focusable={!isDisabled}
         hitSlop={hitSlop}
         // Claiming the touch keeps an enclosing ScrollView from treating it as a tap on nothing.
         onStartShouldSetResponder={() => !isDisabled}
-        style={[styles.base, style, isDisabled ? styles.disabled : isPressed && styles.pressed]}
+        style={[
+          styles.base,
+          style,
+          isDisabled && !isBusy ? styles.disabled : isPressed && styles.pressed,
+        ]}
         {...viewProps}
       />
     </GestureDetector>
