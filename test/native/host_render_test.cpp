@@ -99,6 +99,17 @@ TEST(parameter_event_cancels_a_running_ramp) {
   EXPECT_THAT(host.get_value(parameter::kDrive), ==, 0.5f);
 }
 
+TEST(preset_cancels_a_running_ramp) {
+  TestHost host;
+  host.prepare();
+  host.render(512, {TestHost::create_parameter_event(0, parameter::kCutoff, 5000, 4000)});
+
+  siang_host_select_preset(host.get(), 1, "Bass");
+  host.render(5000);
+
+  EXPECT_THAT(host.get_value(parameter::kCutoff), ==, 300);
+}
+
 TEST(automated_output_does_not_depend_on_the_buffer_length) {
   const auto render_sweep = [](int buffer_frame_count) {
     TestHost host;
@@ -125,6 +136,19 @@ TEST(arpeggiator_waits_for_the_grid_of_a_running_transport) {
   host.beat_position = 8.125;
 
   EXPECT(has_onsets_at(hold_note(host, 12000), {3000, 9000}));
+}
+
+TEST(arpeggiator_plays_no_step_for_a_note_that_ends_on_it) {
+  TestHost host;
+  prepare_arpeggiator(host, 133.3);
+  host.is_playing = true;
+
+  // The third step falls at frame 10,802.7, which the host rounds up.
+  const Samples left =
+      host.render(12000, {TestHost::create_midi_event(0, create_note_on(60)),
+                          TestHost::create_midi_event(10803, create_note_off(60))});
+
+  EXPECT_THAT(find_onsets(left).size(), ==, 2u);
 }
 
 TEST(arpeggiator_plays_at_once_a_key_pressed_just_after_a_step) {

@@ -115,10 +115,10 @@ TEST(reapplying_the_preset_that_a_state_names_keeps_its_edits) {
   EXPECT_THAT(host.get_value(parameter::kCutoff), ==, 777);
 }
 
-TEST(choosing_the_same_preset_later_discards_the_edits) {
+TEST(choosing_the_same_preset_two_seconds_later_discards_the_edits) {
   TestHost host;
   host.set_state(create_project_state());
-  for (int poll = 0; poll < 11 * 30; ++poll) {
+  for (int poll = 0; poll < 2 * 30; ++poll) {
     siang_host_poll_changes(host.get());
   }
 
@@ -191,6 +191,31 @@ TEST(program_change_loads_its_preset_at_the_next_poll) {
   EXPECT_THAT(siang_host_poll_changes(host.get()), ==,
               kSiangHostChangeCurrentPreset | kSiangHostChangeAllParameters);
   EXPECT_THAT(host.get_value(parameter::kCutoff), ==, 300);
+}
+
+TEST(bank_select_reaches_a_preset_beyond_the_first_128) {
+  std::string user_menu = "siang-menu 1\n";
+  for (int number = kUserPresetNumber; number <= 130; ++number) {
+    user_menu += "preset id-" + std::to_string(number) + "\n";
+  }
+  TestHost host;
+  siang_host_set_menu(host.get(), kFactoryMenu, user_menu.c_str());
+
+  host.render(512, {TestHost::create_midi_event(0, {0xB0, 0, 1}),
+                    TestHost::create_midi_event(0, {0xC0, 2, 0xF8})});
+  siang_host_poll_changes(host.get());
+
+  EXPECT_THAT(siang_host_get_current_preset_number(host.get()), ==, 130);
+}
+
+TEST(state_supersedes_a_program_change_that_is_still_pending) {
+  TestHost host;
+  host.render(512, {TestHost::create_midi_event(0, {0xC0, 1, 0xF8})});
+
+  host.set_state(create_project_state());
+  siang_host_poll_changes(host.get());
+
+  EXPECT_THAT(host.get_value(parameter::kCutoff), ==, 777);
 }
 
 TEST(menu_is_announced_only_when_its_titles_change) {

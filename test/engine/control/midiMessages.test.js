@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { TOUCH_SOURCE_ID } from '../../../src/constants/noteSources.js';
+import { FIRST_MIDI_SOURCE_ID, TOUCH_SOURCE_ID } from '../../../src/constants/noteSources.js';
 import { createPatch } from '../../../src/domain/patch.js';
 import { getLargestStep, getPeak, sliceSeconds } from '../../support/signalAnalysis.js';
 import { getSpectralCentroidHz } from '../../support/spectrumAnalysis.js';
@@ -101,6 +101,21 @@ describe('controllers', () => {
   test('a program change is reported each time it is sent', () => {
     player.sendMessages([0xc0, 5]);
     player.pollChanges();
+
+    player.sendMessages([0xc0, 5]);
+
+    expect(player.pollChanges().programNumber).toBe(5);
+  });
+
+  test('bank select moves a program change by 128 presets per bank', () => {
+    player.sendMessages(midi.controlChange(0, 2), [0xc0, 5]);
+
+    expect(player.pollChanges().programNumber).toBe(261);
+  });
+
+  test('a disconnect returns its source to the first bank', () => {
+    player.sendMessages(midi.controlChange(0, 2));
+    player.engine.releaseSource(FIRST_MIDI_SOURCE_ID);
 
     player.sendMessages([0xc0, 5]);
 
