@@ -40,6 +40,21 @@ describe('glide', () => {
     expect(getPitchAt(audio, 0.3)).toBeCloseTo(78, 0);
   });
 
+  test.each([1, 16])(
+    'starts from the tuned pitch of the previous note with %i voices',
+    (voices) => {
+      const tuning = { 'tuning.system': 'Custom', 'tuning.offsetsCents.0': -50 };
+
+      const audio = renderGlide(
+        { ...tuning, voices, glide: 2000 },
+        73,
+        voices > 1 ? 0.1 : undefined
+      );
+
+      expect(getPitchAt(audio, 0.3)).toBeCloseTo(71.575, 1);
+    }
+  );
+
   test('leaves the first note alone', () => {
     const audio = renderGlide({}, 84, 0.1);
 
