@@ -8,11 +8,9 @@ namespace siang::test {
 namespace {
 
 constexpr int kSilenceSeconds = 120;
-// States are flushed once per block, so a fast decay can underflow briefly on its way to zero.
-constexpr int kMaxUnderflowBlockCount = 10;
 
 // Plays one note, then renders until the engine is idle. The engine sets no flush-to-zero mode, so
-// a state that decays into the subnormal range raises the underflow flag in block after block.
+// a state that decays into the subnormal range raises the underflow flag.
 void expect_clean_decay(const ParameterValues& patch, const std::string& description) {
   const EnginePointer engine = create_prepared_engine();
   load_patch(engine.get(), patch);
@@ -33,7 +31,7 @@ void expect_clean_decay(const ParameterValues& patch, const std::string& descrip
   if (!engine->performer.is_idle()) {
     report_failure(__FILE__, __LINE__, description + " is not idle after 120 s of silence");
   }
-  if (underflow_block_count > kMaxUnderflowBlockCount) {
+  if (underflow_block_count > 0) {
     report_failure(__FILE__, __LINE__,
                    description + " underflows in " + std::to_string(underflow_block_count) +
                        " of " + std::to_string(block_index) + " blocks");
@@ -42,10 +40,14 @@ void expect_clean_decay(const ParameterValues& patch, const std::string& descrip
 
 TEST(every_model_decays_to_idle_without_subnormal_numbers) {
   for (int model = 0; model < kModelTypeCount; ++model) {
-    ParameterValues patch = create_patch(model, static_cast<int>(EffectType::kNone));
-    patch[parameter::kAmpEnvRelease] = 5000;
-    patch[parameter::kCutoff] = 2000;
-    expect_clean_decay(patch, "model " + std::to_string(model));
+    for (const float drive : {0.0f, 0.5f}) {
+      ParameterValues patch = create_patch(model, static_cast<int>(EffectType::kNone));
+      patch[parameter::kAmpEnvRelease] = 5000;
+      patch[parameter::kCutoff] = 2000;
+      patch[parameter::kDrive] = drive;
+      expect_clean_decay(patch,
+                         "model " + std::to_string(model) + " at drive " + std::to_string(drive));
+    }
   }
 }
 
