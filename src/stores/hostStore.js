@@ -23,8 +23,13 @@ export function createHostStore({ engine, host }, { library, patch }) {
   }
 
   function reportPreset({ preset }) {
-    if (preset.id !== unitPreset.id || preset.name !== unitPreset.name) {
-      unitPreset = preset;
+    const isOtherPreset = preset.id !== unitPreset.id;
+    if (!isOtherPreset && preset.name === unitPreset.name) {
+      return;
+    }
+    unitPreset = preset;
+    // A hidden editor follows a rename, but not a selection that the host has made meanwhile.
+    if (isOtherPreset || host.getState().presetId === preset.id) {
       host.setCurrentPreset(preset);
     }
   }
@@ -54,6 +59,7 @@ export function createHostStore({ engine, host }, { library, patch }) {
 
       dispose() {
         unsubscribers.forEach((unsubscribe) => unsubscribe());
+        patch.getState().endCompare();
       },
     };
   });

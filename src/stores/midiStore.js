@@ -156,6 +156,9 @@ export function createMidiStore({ engine, midiDevices, storage, createId, host }
 
       dispose() {
         unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+        if (get().learn) {
+          get().cancelLearn();
+        }
         poller.dispose();
         clearTimeout(activityTimer);
       },

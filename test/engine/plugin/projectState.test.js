@@ -1,6 +1,7 @@
 /** The editor's stores over the real host layer: who owns the state of a host's project. */
 import { FACTORY_PRESETS, INIT_PRESET } from '../../../src/domain/factoryPresets.js';
 import { getParameter } from '../../../src/domain/parameterValue.js';
+import { runStoreAction } from '../../../src/stores/createStores.js';
 import { createTestAudioUnit, createTestExtension } from '../../support/testHost.js';
 import { openEditor, openInstance, saveSound, waitForLibraryChange } from './openEditor.js';
 
@@ -197,15 +198,20 @@ describe('a hidden editor', () => {
 
     expect(getPatchState().preset).toBe(PRESET);
   });
+});
 
+describe.each([
+  ['hiding', ({ setVisible }) => setVisible(false)],
+  ['unmounting', ({ stores }) => runStoreAction(stores, 'dispose')],
+])('%s an editor', (_, leaveEditor) => {
   test('ends Compare, so that the project holds the edit', async () => {
-    const { audioUnit, getPatchState, setVisible } = await openInstance();
-    getPatchState().setParameter('cutoff', 777);
-    getPatchState().toggleCompare();
+    const editor = await openInstance();
+    editor.getPatchState().setParameter('cutoff', 777);
+    editor.getPatchState().toggleCompare();
 
-    setVisible(false);
+    await leaveEditor(editor);
 
-    expect(audioUnit.getParameter(CUTOFF.address)).toBe(777);
+    expect(editor.audioUnit.getParameter(CUTOFF.address)).toBe(777);
   });
 
   test('ends MIDI Learn, so that mapped controllers work', async () => {
@@ -213,7 +219,7 @@ describe('a hidden editor', () => {
     learnMapping(editor);
     editor.stores.midi.getState().startLearn('cutoff');
 
-    editor.setVisible(false);
+    await leaveEditor(editor);
     editor.audioUnit.advanceFrame({ events: [{ bytes: [0xb0, MAPPING.cc, 127] }] });
 
     expect(editor.audioUnit.getParameter(getParameter(MAPPING.paramPath).address)).toBe(1);

@@ -75,6 +75,16 @@ describe('when both editors have one sound loaded', () => {
     expect(second.getPatchState().preset.name).toBe('Renamed');
     expect(second.audioUnit.getCurrentPreset().title).toBe('User: Renamed');
   });
+
+  test('renaming it leaves the preset that the host has selected for a hidden editor', async () => {
+    second.setVisible(false);
+    jest.advanceTimersByTime(1000);
+    second.audioUnit.selectPreset(0);
+
+    await waitForLibraryChange(first.stores.library.getState().renamePreset(preset.id, 'Renamed'));
+
+    expect(second.audioUnit.getCurrentPreset().title).toBe('Init');
+  });
 });
 
 test('a favourite from one editor is kept when the other adds one', async () => {
