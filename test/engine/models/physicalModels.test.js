@@ -1,5 +1,7 @@
 import { createNoteEvents } from '../../../scripts/offline/offlineRenderer.js';
+import { CLICK_STEP_RATIO, getStepRatio } from '../../support/clickAnalysis.js';
 import {
+  createMidiEvent,
   getLeftSpectrum,
   getNoteSpectrum,
   renderEvents,
@@ -15,6 +17,7 @@ import {
   getAverageSpectrum,
   getHarmonicLevelDb,
   getLevelDb,
+  getPitchErrorCents,
   getSpectralCentroidHz,
   getSpectralFlatness,
 } from '../../support/spectrumAnalysis.js';
@@ -43,6 +46,17 @@ describe('Comb', () => {
 
   test('lacks harmonic 7, since the string is excited at a seventh of its length', () => {
     expect(getHarmonicLevelDb(getNoteSpectrum(PICKED), TEST_NOTE_HZ, 7)).toBeLessThan(-60);
+  });
+
+  test('rings on without a click while its pitch is bent', () => {
+    const events = [createMidiEvent(0.3, [0xe0, 0x7f, 0x7f])];
+
+    const audio = renderNote(PICKED, { events });
+
+    expect(getStepRatio(audio, 0.3)).toBeLessThan(CLICK_STEP_RATIO);
+    expect(
+      getPitchErrorCents(getLeftSpectrum(audio, 0.4), getNoteFrequencyHz(TEST_NOTE + 2))
+    ).toBeCloseTo(0, 0);
   });
 
   test('decays by 60 dB in 12 seconds at full Decay', () => {

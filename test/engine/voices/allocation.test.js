@@ -28,7 +28,7 @@ function createRange(first, count) {
   return Array.from({ length: count }, (_, index) => first + index);
 }
 
-function press(note, startSeconds, durationSeconds) {
+function pressNote(note, startSeconds, durationSeconds) {
   return createNoteEvents(note, { startSeconds, durationSeconds });
 }
 
@@ -41,7 +41,7 @@ function findSoundingNotes(audio, notes, startSeconds) {
 describe('polyphony', () => {
   test('acceptance check 4: a 17th key stops the oldest voice and sounds', () => {
     const notes = createRange(72, 17);
-    const events = notes.flatMap((note, index) => press(note, index * 0.01));
+    const events = notes.flatMap((note, index) => pressNote(note, index * 0.01));
 
     const audio = renderEvents({ ...TRIANGLE, output: -12 }, events);
 
@@ -49,7 +49,7 @@ describe('polyphony', () => {
   });
 
   test('steals a released voice before an older held one', () => {
-    const events = [...press(60, 0), ...press(64, 0.01, 0.05), ...press(67, 0.1)];
+    const events = [...pressNote(60, 0), ...pressNote(64, 0.01, 0.05), ...pressNote(67, 0.1)];
 
     const audio = renderEvents({ ...TRIANGLE, voices: 2, 'ampEnv.release': 20000 }, events);
 
@@ -57,7 +57,12 @@ describe('polyphony', () => {
   });
 
   test('steals a voice that only the pedal holds before an older held one', () => {
-    const events = [PEDAL_DOWN, ...press(60, 0), ...press(64, 0.01, 0.05), ...press(67, 0.1)];
+    const events = [
+      PEDAL_DOWN,
+      ...pressNote(60, 0),
+      ...pressNote(64, 0.01, 0.05),
+      ...pressNote(67, 0.1),
+    ];
 
     const audio = renderEvents({ ...TRIANGLE, voices: 2 }, events);
 
@@ -70,7 +75,7 @@ describe('polyphony', () => {
     const notes = createRange(40, 40);
 
     const taps = notes.map((note) => {
-      const audio = render(note < 60 ? 0.8 : 0.3, press(note, 0, 0.01));
+      const audio = render(note < 60 ? 0.8 : 0.3, pressNote(note, 0, 0.01));
       return { audio, note, voiceCount: engine.getMeter().voiceCount };
     });
 
@@ -82,7 +87,7 @@ describe('polyphony', () => {
 
   test('stays finite and keeps the last 16 notes when 100 start on one frame', () => {
     const notes = createRange(0, 100);
-    const events = notes.flatMap((note) => press(note, 0));
+    const events = notes.flatMap((note) => pressNote(note, 0));
 
     const audio = renderEvents({ ...TRIANGLE, output: -12 }, events);
 
@@ -90,7 +95,7 @@ describe('polyphony', () => {
   });
 
   test('keeps the newest notes when the voice count falls', () => {
-    const events = [60, 64, 67].flatMap((note, index) => press(note, index * 0.01));
+    const events = [60, 64, 67].flatMap((note, index) => pressNote(note, index * 0.01));
 
     const audio = renderEvents(TRIANGLE, [...events, createParameterEvent(0.1, 'voices', 2)]);
 
@@ -98,7 +103,7 @@ describe('polyphony', () => {
   });
 
   test('does not pile up a sustained note that is repeated under the pedal', () => {
-    const taps = createRange(0, 5).flatMap((index) => press(60, index * 0.05, 0.02));
+    const taps = createRange(0, 5).flatMap((index) => pressNote(60, index * 0.05, 0.02));
 
     const { engine } = renderEvents({}, [PEDAL_DOWN, ...taps]);
 
@@ -106,21 +111,30 @@ describe('polyphony', () => {
   });
 
   test('lets a struck note ring on when it is struck again under the pedal', () => {
-    const events = [PEDAL_DOWN, ...press(60, 0, 0.02), ...press(60, 0.1, 0.02)];
+    const events = [PEDAL_DOWN, ...pressNote(60, 0, 0.02), ...pressNote(60, 0.1, 0.02)];
 
     const { engine } = renderEvents({ model: 'Modal' }, events);
 
     expect(engine.getMeter().voiceCount).toBe(2);
+  });
+
+  test('continues a roll under the pedal with one voice when the model changes', () => {
+    const roll = [0, 0.1, 0.2].flatMap((startSeconds) => press(60, startSeconds, 0.02));
+    const events = [PEDAL_DOWN, ...roll, createParameterEvent(0.3, 'model', 'Analog')];
+
+    const { engine } = renderEvents({ model: 'Modal' }, events);
+
+    expect(engine.getMeter().voiceCount).toBe(1);
   });
 });
 
 describe('a stolen voice', () => {
   const STEAL_SECONDS = 0.2;
   const parameters = { ...SINE_PARAMETERS, voices: 2 };
-  const laterNotes = [...press(52, 0.01), ...press(55, STEAL_SECONDS)];
+  const laterNotes = [...pressNote(52, 0.01), ...pressNote(55, STEAL_SECONDS)];
 
   test('is silent 5 ms after the new note', () => {
-    const withStolenNote = renderEvents(parameters, [...press(48, 0), ...laterNotes]);
+    const withStolenNote = renderEvents(parameters, [...pressNote(48, 0), ...laterNotes]);
     const withoutIt = renderEvents(parameters, laterNotes);
 
     const [actual, expected] = [withStolenNote, withoutIt].map((audio) =>
@@ -130,7 +144,11 @@ describe('a stolen voice', () => {
   });
 
   test.each([0, 0.002, 0.004, 0.006])('fades without a click when stolen %f s later', (delay) => {
-    const events = [...press(48, 0), ...press(52, 0.01), ...press(55, STEAL_SECONDS + delay)];
+    const events = [
+      ...pressNote(48, 0),
+      ...pressNote(52, 0.01),
+      ...pressNote(55, STEAL_SECONDS + delay),
+    ];
 
     const audio = renderEvents(parameters, events);
 
@@ -142,19 +160,27 @@ describe('one voice', () => {
   const MONO = { ...TRIANGLE, voices: 1 };
 
   test('plays the last key that was pressed', () => {
-    const audio = renderEvents(MONO, [...press(72, 0), ...press(64, 0.1)]);
+    const audio = renderEvents(MONO, [...pressNote(72, 0), ...pressNote(64, 0.1)]);
 
     expect(getPitchAt(audio, 0.2)).toBeCloseTo(64, 1);
   });
 
   test('returns to the latest key that is still down', () => {
-    const audio = renderEvents(MONO, [...press(72, 0), ...press(64, 0.1), ...press(67, 0.2, 0.1)]);
+    const audio = renderEvents(MONO, [
+      ...pressNote(72, 0),
+      ...pressNote(64, 0.1),
+      ...pressNote(67, 0.2, 0.1),
+    ]);
 
     expect(getPitchAt(audio, 0.4)).toBeCloseTo(64, 1);
   });
 
   test('stays on the last of two notes tapped under the pedal', () => {
-    const audio = renderEvents(MONO, [PEDAL_DOWN, ...press(60, 0, 0.05), ...press(64, 0.1, 0.05)]);
+    const audio = renderEvents(MONO, [
+      PEDAL_DOWN,
+      ...pressNote(60, 0, 0.05),
+      ...pressNote(64, 0.1, 0.05),
+    ]);
 
     expect(getPitchAt(audio, 0.5)).toBeCloseTo(64, 1);
   });
@@ -165,13 +191,13 @@ describe('one voice', () => {
       getPeak(sliceLeft(audio, 0.3, 0.32)) / getPeak(sliceLeft(audio, 0.2, 0.22));
 
     test('does not retrigger on a legato note', () => {
-      const audio = renderEvents(parameters, [...press(72, 0), ...press(74, 0.3)]);
+      const audio = renderEvents(parameters, [...pressNote(72, 0), ...pressNote(74, 0.3)]);
 
       expect(getLevelRatio(audio)).toBeCloseTo(1, 1);
     });
 
     test('retriggers on a detached note', () => {
-      const audio = renderEvents(parameters, [...press(72, 0, 0.29), ...press(74, 0.3)]);
+      const audio = renderEvents(parameters, [...pressNote(72, 0, 0.29), ...pressNote(74, 0.3)]);
 
       expect(getLevelRatio(audio)).toBeGreaterThan(3);
     });
@@ -180,13 +206,13 @@ describe('one voice', () => {
   test('retriggers a legato note once the envelope has decayed to silence', () => {
     const parameters = { ...MONO, 'ampEnv.decay': 100, 'ampEnv.sustain': 0 };
 
-    const audio = renderEvents(parameters, [...press(72, 0), ...press(74, 0.3)]);
+    const audio = renderEvents(parameters, [...pressNote(72, 0), ...pressNote(74, 0.3)]);
 
     expect(getRms(sliceLeft(audio, 0.3, 0.32))).toBeGreaterThan(0.03);
   });
 
   test('ends when the last key is released', () => {
-    const { engine } = renderEvents(MONO, [...press(72, 0, 0.3), ...press(64, 0.1, 0.1)]);
+    const { engine } = renderEvents(MONO, [...pressNote(72, 0, 0.3), ...pressNote(64, 0.1, 0.1)]);
 
     expect(engine.getMeter().voiceCount).toBe(0);
   });
