@@ -17,8 +17,11 @@ if(SANITIZERS)
 endif()
 
 add_subdirectory(../../modules/synth-engine/cpp engine)
-# Parsing these takes most of the compile time. The WebAssembly build has no precompiled header, so
-# it still finds a missing include.
+# The plain build compiles each file alone, as the phone builds do, so it finds a missing include.
+if(SANITIZERS OR CMAKE_CROSSCOMPILING)
+  set_target_properties(siang_engine PROPERTIES UNITY_BUILD ON)
+endif()
+# Parsing these takes most of the compile time.
 target_precompile_headers(siang_engine PRIVATE
   <algorithm> <array> <atomic> <cmath> <memory> <mutex> <string> <vector>)
 if(SANITIZERS)
