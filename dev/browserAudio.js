@@ -1,5 +1,5 @@
+import { createEmitter } from '../src/services/emitter.js';
 import { createSynthEngine } from '../src/services/synthEngine.js';
-import { createEmitter } from './emitter.js';
 import { createWorkletBinding } from './workletBinding.js';
 
 const WASM_URL = '/siang_engine.wasm';

@@ -1,4 +1,4 @@
-import { createEmitter } from './emitter.js';
+import { createEmitter } from '../src/services/emitter.js';
 
 /** Stands in for the native queue of files that other apps hand over. */
 export function createIncomingFileQueue() {

@@ -1,5 +1,5 @@
-import { delay } from './delay.js';
-import { createEmitter } from './emitter.js';
+import { createEmitter } from '../src/services/emitter.js';
+import { simulateLatency } from './simulateLatency.js';
 
 /**
  * An in-memory directory that several devices can share. `files` maps a file name to
@@ -72,7 +72,7 @@ export function createMemorySyncDirectory({
 
     async listFolder(uri) {
       const directory = openDirectory(uri);
-      await delay(directory.latencyMs);
+      await simulateLatency(directory.latencyMs);
       const files = [...directory.files].map(([name, { text, modifiedAtMs, isDownloaded }]) => ({
         uri: `${uri}/${name}`,
         name,

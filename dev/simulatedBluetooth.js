@@ -1,5 +1,5 @@
-import { delay } from './delay.js';
-import { createEmitter } from './emitter.js';
+import { createEmitter } from '../src/services/emitter.js';
+import { simulateLatency } from './simulateLatency.js';
 
 export const BLUETOOTH_DEVICES = [
   { id: 'stage-keys', name: 'Stage Keys 49' },
@@ -47,7 +47,7 @@ export function createSimulatedBluetooth(midiDevices, { mode = 'ready', latencyM
     },
 
     async startScan() {
-      await delay(latencyMs);
+      await simulateLatency(latencyMs);
       discoveredDevices = hasDevicesInRange() ? BLUETOOTH_DEVICES : [];
       emitState();
     },
@@ -55,7 +55,7 @@ export function createSimulatedBluetooth(midiDevices, { mode = 'ready', latencyM
     async stopScan() {},
 
     async connect(id) {
-      await delay(latencyMs);
+      await simulateLatency(latencyMs);
       const device = discoveredDevices.find((candidate) => candidate.id === id);
       if (!device || currentMode !== 'ready') {
         throw new Error(`simulated connection failure for device ${id}`);

@@ -1,5 +1,5 @@
-import { delay } from './delay.js';
-import { createEmitter } from './emitter.js';
+import { createEmitter } from '../src/services/emitter.js';
+import { simulateLatency } from './simulateLatency.js';
 
 /**
  * 'locked' sells the unlock, 'pending' waits for an approval that a change to 'unlocked' gives,
@@ -34,7 +34,7 @@ export function createSimulatedEntitlements({ mode = 'unlocked', latencyMs = 0 }
   }
 
   async function requestUnlock(succeedingModes) {
-    await delay(latencyMs);
+    await simulateLatency(latencyMs);
     await reachStore();
     if (!succeedingModes.includes(currentMode)) {
       return 'refused';

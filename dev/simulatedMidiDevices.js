@@ -1,5 +1,5 @@
 import { FIRST_MIDI_SOURCE_ID, LAST_MIDI_SOURCE_ID } from '../src/constants/noteSources.js';
-import { createEmitter } from './emitter.js';
+import { createEmitter } from '../src/services/emitter.js';
 
 export const VIRTUAL_CONTROLLER = { id: 'virtual-controller', name: 'Virtual controller' };
 

@@ -1,7 +1,7 @@
 import { createEditorServices } from '../../audio-unit/createEditorServices.js';
+import { createEmitter } from '../../src/services/emitter.js';
 import { createPluginHost } from '../../src/services/pluginHost.js';
 import { createSynthEngine } from '../../src/services/synthEngine.js';
-import { createEmitter } from '../emitter.js';
 
 const INSTANCE_ID = 1;
 

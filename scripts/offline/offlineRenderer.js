@@ -61,7 +61,7 @@ export function createOfflineRenderer({
   const engine = createSynthEngine(binding);
   let sampleRate;
 
-  function prepare(newSampleRate) {
+  function prepareEngine(newSampleRate) {
     binding.prepare(newSampleRate);
     sampleRate = newSampleRate;
   }
@@ -99,12 +99,12 @@ export function createOfflineRenderer({
     engine.loadPatch(patch);
   }
   Object.entries(parameters).forEach(([path, value]) => engine.setParam(path, value));
-  prepare(initialSampleRate);
+  prepareEngine(initialSampleRate);
 
   return {
     engine,
     latencyFrameCount: binding.latencyFrameCount,
-    prepare,
+    prepare: prepareEngine,
     renderFrames,
     render: (durationSeconds, events) =>
       renderFrames(Math.round(durationSeconds * sampleRate), events),

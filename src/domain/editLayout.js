@@ -1,5 +1,6 @@
 import { CONTROL_HEIGHT, SPACING } from '../constants/theme.js';
 import { clampNumber } from './parameterValue.js';
+import { splitIntoChunks } from './splitIntoChunks.js';
 
 /** The height of a knob's label, and of its value. */
 export const KNOB_TEXT_LINE_HEIGHT = 18;
@@ -81,8 +82,5 @@ export function getSectionLayout({ width, height }) {
 /** Splits `items` into the fewest rows of at most `maxRowLength`, as evenly as possible. */
 export function splitIntoRows(items, maxRowLength) {
   const rowCount = Math.ceil(items.length / maxRowLength);
-  const rowLength = Math.ceil(items.length / rowCount);
-  return Array.from({ length: rowCount }, (_, rowIndex) =>
-    items.slice(rowIndex * rowLength, (rowIndex + 1) * rowLength)
-  );
+  return splitIntoChunks(items, Math.ceil(items.length / rowCount));
 }

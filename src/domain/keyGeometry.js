@@ -1,7 +1,7 @@
 import { getNotes, getWhiteNotes, isBlackKey } from './keyboardRange.js';
 import { clampNumber } from './parameterValue.js';
 
-export const KEY_ROW_GAP = 5;
+const KEY_ROW_GAP = 5;
 
 // Relative to a white key.
 const BLACK_KEY_WIDTH_RATIO = 0.62;

@@ -1,6 +1,6 @@
 import { EFFECT_SLOT_COUNT, EFFECTS_BY_TYPE } from '../constants/effects.js';
 import { PATCH_PARAMETERS } from '../constants/parameters.js';
-import { fromEngineValue, getParameter, toEngineValue } from './parameterValue.js';
+import { getParameter, toEngineValue } from './parameterValue.js';
 
 /** Returns the value at the dot-separated `path` of a nested object. */
 export function getNestedValue(object, path) {
@@ -88,17 +88,5 @@ export function arePatchesEqual(firstPatch, secondPatch) {
 export function toEngineValues(patch) {
   return Float32Array.from(PATCH_PARAMETERS, (parameter) =>
     toEngineValue(parameter, getPatchValue(patch, parameter.path))
-  );
-}
-
-export function fromEngineValues(engineValues) {
-  return PATCH_PARAMETERS.reduce(
-    (patch, parameter) =>
-      setPatchValue(
-        patch,
-        parameter.path,
-        fromEngineValue(parameter, engineValues[parameter.index])
-      ),
-    INIT_PATCH
   );
 }

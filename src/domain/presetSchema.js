@@ -13,7 +13,7 @@ import { INIT_PATCH } from './patch.js';
 import { getNameLength, isBlankName, normalizeName } from './presetName.js';
 
 /** The last time that ISO 8601 writes with a four-digit year. */
-export const MAX_TIMESTAMP_MS = Date.UTC(9999, 11, 31, 23, 59, 59, 999);
+const MAX_TIMESTAMP_MS = Date.UTC(9999, 11, 31, 23, 59, 59, 999);
 
 const OPTIONAL_PATCH_PATHS = ['filterMorph'];
 const GROUP_OF_VALUES = 'a group of values';

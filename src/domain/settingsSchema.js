@@ -1,6 +1,8 @@
 import * as z from 'zod';
 
+import { THEME_NAMES } from '../constants/theme.js';
 import { PITCH_CLASS_NAMES } from '../constants/tunings.js';
+import { KEYBOARD_SIZES } from './keyboardRange.js';
 import { getParameter } from './parameterValue.js';
 import { createValueSchema, TIMESTAMP_SCHEMA } from './presetSchema.js';
 
@@ -21,8 +23,8 @@ const TUNING_OFFSETS_SCHEMA = z.tuple(
 /** A missing or invalid field takes its default and leaves the others unchanged. */
 export const SETTINGS_SCHEMA = z.object({
   // null follows the system's light or dark setting.
-  theme: z.enum(['Paper', 'Night']).nullable().catch(null),
-  keyboardSize: z.literal([37, 88]).catch(37),
+  theme: z.enum(THEME_NAMES).nullable().catch(null),
+  keyboardSize: z.literal(KEYBOARD_SIZES).catch(37),
   tempo: createSettingSchema('tempo'),
   midiChannel: createSettingSchema('midiChannel'),
   arpeggiator: addFallback(

@@ -11,7 +11,7 @@ export function createBluetooth(bluetoothModule, { midiDevices, openSystemSettin
     bluetoothModule.refreshState().catch(() => {});
   }
 
-  async function connect(id) {
+  async function connectDevice(id) {
     let timer;
     const timeout = new Promise((_resolve, reject) => {
       timer = setTimeout(() => {
@@ -30,7 +30,7 @@ export function createBluetooth(bluetoothModule, { midiDevices, openSystemSettin
   return {
     startScan: () => bluetoothModule.startScan(),
     stopScan: () => bluetoothModule.stopScan(),
-    connect,
+    connect: connectDevice,
     disconnect: (id) => bluetoothModule.disconnect(id),
     openSystemSettings,
 

@@ -1,6 +1,7 @@
 /**
- * Layouts of the engine's snapshots; control/engine_status.cpp and output/output_stage.cpp write them. Events appear as
- * counters, so a reader finds them by comparing two snapshots and reading consumes nothing.
+ * Layouts of the engine's snapshots, which control/engine_status.cpp and output/output_stage.cpp
+ * write. Events appear as counters, so a reader finds them by comparing two snapshots and reading
+ * consumes nothing.
  */
 import { PARAMETERS } from '../constants/parameters.js';
 

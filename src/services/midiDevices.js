@@ -1,3 +1,5 @@
+import { createEmitter } from './emitter.js';
+
 const UNNAMED_DEVICE_NAME = 'MIDI device';
 
 /** A platform may report a device without a name. */
@@ -7,7 +9,7 @@ export function applyDefaultName(device) {
 
 /** Returns the `midiDevices` service and starts MIDI input, which goes natively into the engine. */
 export function createMidiDevices(devicesModule, { appState }) {
-  const listeners = new Set();
+  const { subscribe, emit } = createEmitter();
   let devices = [];
 
   function handleDevicesChange(event) {
@@ -16,9 +18,7 @@ export function createMidiDevices(devicesModule, { appState }) {
     const disconnectedDevice = previousDevices.find(({ id }) =>
       devices.every((device) => device.id !== id)
     );
-    listeners.forEach((listener) =>
-      listener({ devices, disconnectedDeviceId: disconnectedDevice?.id })
-    );
+    emit({ devices, disconnectedDeviceId: disconnectedDevice?.id });
   }
 
   function startInput() {
@@ -37,10 +37,6 @@ export function createMidiDevices(devicesModule, { appState }) {
 
   return {
     getDevices: () => devices,
-
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }

@@ -2,6 +2,7 @@ import { FIRST_MIDI_SOURCE_ID, TOUCH_SOURCE_ID } from '../constants/noteSources.
 import { PARAMETERS, PARAMETERS_BY_PATH } from '../constants/parameters.js';
 import { getParameter, toEngineValue } from '../domain/parameterValue.js';
 import { toEngineValues } from '../domain/patch.js';
+import { createEmitter } from './emitter.js';
 import { METER_INDEX, METER_LENGTH, SCOPE_LENGTH, STATUS_LENGTH } from './engineLayout.js';
 import { createBaselineStatus, getStatusChanges, getStatusValue } from './engineStatus.js';
 
@@ -17,7 +18,7 @@ import { createBaselineStatus, getStatusChanges, getStatusValue } from './engine
  *   readStatus(Float32Array)
  */
 export function createSynthEngine(binding) {
-  const listeners = new Set();
+  const { subscribe, emit } = createEmitter();
   const meter = new Float32Array(METER_LENGTH);
   const scope = new Float32Array(SCOPE_LENGTH);
   const status = new Float32Array(STATUS_LENGTH);
@@ -85,13 +86,10 @@ export function createSynthEngine(binding) {
       const changes = getStatusChanges(polledStatus, status);
       polledStatus.set(status);
       if (Object.keys(changes).length > 0) {
-        listeners.forEach((listener) => listener(changes));
+        emit(changes);
       }
     },
 
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }

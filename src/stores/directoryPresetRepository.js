@@ -22,7 +22,7 @@ export function createDirectoryPresetRepository(services) {
     }
   }
 
-  async function load() {
+  async function loadLibrary() {
     const snapshot = await directory.scan().catch(() => null);
     if (!snapshot) {
       return { library: EMPTY_LIBRARY, isComplete: false, invalidCount: 0 };
@@ -51,7 +51,7 @@ export function createDirectoryPresetRepository(services) {
 
   /** The menu comes from the directory, so that it includes what other writers have stored. */
   async function rebuildUserMenu() {
-    const { library, isComplete } = await load();
+    const { library, isComplete } = await loadLibrary();
     if (isComplete) {
       await publishUserMenu(syncDirectory, mergeLibraries(EMPTY_LIBRARY, library).presets);
     }
@@ -59,9 +59,9 @@ export function createDirectoryPresetRepository(services) {
 
   return {
     subscribe: (listener) => syncDirectory.subscribeToSharedDirectory(listener),
-    load,
+    loadLibrary,
 
-    async store(_library, changes, storedLibrary) {
+    async storeLibrary(_library, changes, storedLibrary) {
       try {
         await storeChanges(changes, storedLibrary);
         await rebuildUserMenu();

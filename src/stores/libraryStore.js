@@ -20,6 +20,10 @@ import { createUserPreset, PATCH_SCHEMA } from '../domain/presetSchema.js';
 import { createOperationQueue } from './operationQueue.js';
 import { createPresetRepository } from './presetRepository.js';
 
+export function selectLibrary({ userPresets, tombstones }) {
+  return { presets: userPresets, tombstones };
+}
+
 /**
  * The user's presets, sorted by name. A change applies to the state at once and resolves when it is
  * written: to `{ preset, isStored }` or, if it was refused and nothing changed, to `{ refusal }`,
@@ -28,13 +32,13 @@ import { createPresetRepository } from './presetRepository.js';
 export function createLibraryStore(services, { notice }) {
   const { createId, getCurrentTime } = services;
   const repository = services.presetRepository ?? createPresetRepository(services.storage, notice);
-  const enqueue = createOperationQueue();
+  const enqueueOperation = createOperationQueue();
   let storedLibrary = EMPTY_LIBRARY;
   let storedChangeCount = 0;
   let unsubscribe;
 
   return createStore((set, get) => {
-    const getLibrary = () => ({ presets: get().userPresets, tombstones: get().tombstones });
+    const getLibrary = () => selectLibrary(get());
     const findPreset = (id) => get().userPresets.find((preset) => preset.id === id);
     const isFull = () => get().userPresets.length >= MAX_USER_PRESET_COUNT;
 
@@ -51,13 +55,13 @@ export function createLibraryStore(services, { notice }) {
       set({ isReadable: isComplete, invalidPresetCount: invalidCount });
     }
 
-    async function load() {
-      applyLoadResult(await repository.load());
+    async function loadLibrary() {
+      applyLoadResult(await repository.loadLibrary());
     }
 
     /** Follows another writer, unless its newer record could displace a change not yet stored. */
-    async function reload() {
-      const result = await repository.load();
+    async function reloadLibrary() {
+      const result = await repository.loadLibrary();
       if (result.isComplete && storedChangeCount === get().localChangeCount) {
         applyLoadResult(result);
       }
@@ -69,7 +73,7 @@ export function createLibraryStore(services, { notice }) {
       const changes = getChangedRecords(storedLibrary, library);
       const isStored =
         getRecords(changes).length === 0 ||
-        (await repository.store(library, changes, storedLibrary));
+        (await repository.storeLibrary(library, changes, storedLibrary));
       if (isStored) {
         storedLibrary = library;
         storedChangeCount = localChangeCount;
@@ -80,9 +84,9 @@ export function createLibraryStore(services, { notice }) {
 
     /** Repeats a failed read, then writes whatever is not stored yet. */
     function persistLibrary() {
-      return enqueue(async () => {
+      return enqueueOperation(async () => {
         if (!get().isReadable) {
-          await load();
+          await loadLibrary();
         }
         return storeChanges();
       });
@@ -123,8 +127,8 @@ export function createLibraryStore(services, { notice }) {
       localChangeCount: 0,
 
       async initialize() {
-        unsubscribe = repository.subscribe?.(() => enqueue(reload));
-        await enqueue(load);
+        unsubscribe = repository.subscribe?.(() => enqueueOperation(reloadLibrary));
+        await enqueueOperation(loadLibrary);
       },
       dispose: () => unsubscribe?.(),
       flush: persistLibrary,
@@ -134,7 +138,7 @@ export function createLibraryStore(services, { notice }) {
       async handleForeground() {
         await persistLibrary();
         if (repository.subscribe) {
-          await enqueue(reload);
+          await enqueueOperation(reloadLibrary);
         }
       },
 

@@ -30,7 +30,7 @@ export function createMidiStore({ engine, midiDevices, storage, createId, host }
     label: 'your MIDI mappings',
   });
   const poller = createEnginePoller(engine);
-  let unsubscribeFunctions = [];
+  let unsubscribers = [];
   let activityTimer;
 
   return createStore((set, get) => {
@@ -145,7 +145,7 @@ export function createMidiStore({ engine, midiDevices, storage, createId, host }
 
       async initialize() {
         await loadMappings();
-        unsubscribeFunctions = [
+        unsubscribers = [
           engine.subscribe(handleEngineChanges),
           midiDevices.subscribe(handleDeviceChange),
           stores.performance.subscribe(updatePolling),
@@ -155,7 +155,7 @@ export function createMidiStore({ engine, midiDevices, storage, createId, host }
       },
 
       dispose() {
-        unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+        unsubscribers.forEach((unsubscribe) => unsubscribe());
         if (get().learn) {
           get().cancelLearn();
         }

@@ -58,10 +58,10 @@ function createRecordList(options) {
 /**
  * The library's persistence in key-value storage. `services.presetRepository` can replace it with
  * any object that has these methods, which never reject and are never called concurrently:
- * - `load()` resolves to `{ library, isComplete, invalidCount }`;
- * - `store(library, changes, storedLibrary)` resolves to whether it succeeded. For a repository that
- *   stores each record separately, `storedLibrary` is what was last loaded or stored, and `changes`
- *   is a library of only the records that differ from it;
+ * - `loadLibrary()` resolves to `{ library, isComplete, invalidCount }`;
+ * - `storeLibrary(library, changes, storedLibrary)` resolves to whether it succeeded. For a
+ *   repository that stores each record separately, `storedLibrary` is what was last loaded or
+ *   stored, and `changes` is a library of only the records that differ from it;
  * - `subscribe(listener)`, optional, reports that another writer changed the stored library.
  */
 export function createPresetRepository(storage, notice) {
@@ -80,7 +80,7 @@ export function createPresetRepository(storage, notice) {
   }
 
   // Presets go first: an interruption can then lose a deletion, but never a sound.
-  async function store(library, changes) {
+  async function storeLibrary(library, changes) {
     if (!canWriteMainLists()) {
       return storePending(mergeLibraries(pendingLibrary, changes));
     }
@@ -92,12 +92,12 @@ export function createPresetRepository(storage, notice) {
     return isStored;
   }
 
-  async function load() {
+  async function loadLibrary() {
     const libraries = await Promise.all(lists.map((list) => list.read()));
     const library = libraries.reduce(mergeLibraries);
     pendingLibrary = libraries.at(-1);
     if (canWriteMainLists() && getRecords(pendingLibrary).length > 0) {
-      await store(library, pendingLibrary);
+      await storeLibrary(library, pendingLibrary);
     }
     return {
       library,
@@ -106,5 +106,5 @@ export function createPresetRepository(storage, notice) {
     };
   }
 
-  return { load, store };
+  return { loadLibrary, storeLibrary };
 }

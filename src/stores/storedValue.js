@@ -40,7 +40,7 @@ async function keepUnparsableText(storage, key, text) {
  * succeeded, writes are refused, so content that was never seen is never overwritten.
  */
 export function createStoredValue({ storage, notice, key, schema, label }) {
-  const enqueue = createOperationQueue();
+  const enqueueOperation = createOperationQueue();
   let hasBeenRead = false;
   let hasReportedReadFailure = false;
   // `{ value }` while the latest write has failed.
@@ -50,7 +50,7 @@ export function createStoredValue({ storage, notice, key, schema, label }) {
     notice.getState().showNotice({ message, tone: 'error' });
   }
 
-  async function readValue() {
+  async function getParsedItem() {
     const text = await storage.getItem(key);
     if (text === null) {
       return undefined;
@@ -65,10 +65,10 @@ export function createStoredValue({ storage, notice, key, schema, label }) {
   }
 
   /** Resolves to the value, or to undefined if it is missing, unparsable or unreadable. */
-  function read() {
-    return enqueue(async () => {
+  function readValue() {
+    return enqueueOperation(async () => {
       try {
-        const value = await readValue();
+        const value = await getParsedItem();
         hasBeenRead = true;
         // A value from before this read would overwrite what the read has found.
         failedWrite = null;
@@ -84,7 +84,7 @@ export function createStoredValue({ storage, notice, key, schema, label }) {
     });
   }
 
-  async function writeValue(value) {
+  async function setSerializedItem(value) {
     if (!hasBeenRead) {
       throw new Error(`key ${key} must be read before it is written`);
     }
@@ -97,7 +97,7 @@ export function createStoredValue({ storage, notice, key, schema, label }) {
 
   async function attemptWrite(value) {
     try {
-      await writeValue(value);
+      await setSerializedItem(value);
       failedWrite = null;
       return true;
     } catch {
@@ -108,18 +108,24 @@ export function createStoredValue({ storage, notice, key, schema, label }) {
   }
 
   /** Resolves to whether `value` was stored. It supersedes a debounced value. */
-  function write(value) {
+  function writeValue(value) {
     writeDebounced.cancel();
-    return enqueue(() => attemptWrite(value));
+    return enqueueOperation(() => attemptWrite(value));
   }
 
-  const writeDebounced = debounce(write, WRITE_DELAY_MS, { maxWait: MAX_WRITE_DELAY_MS });
+  const writeDebounced = debounce(writeValue, WRITE_DELAY_MS, { maxWait: MAX_WRITE_DELAY_MS });
 
   /** Writes a debounced or failed value now, and resolves when every operation has finished. */
-  async function flush() {
+  async function flushWrites() {
     writeDebounced.flush();
-    await enqueue(() => failedWrite && attemptWrite(failedWrite.value));
+    await enqueueOperation(() => failedWrite && attemptWrite(failedWrite.value));
   }
 
-  return { read, write, writeDebounced, flush, isReadable: () => hasBeenRead };
+  return {
+    read: readValue,
+    write: writeValue,
+    writeDebounced,
+    flush: flushWrites,
+    isReadable: () => hasBeenRead,
+  };
 }

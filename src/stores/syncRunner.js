@@ -4,6 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { getRecords } from '../domain/presetLibrary.js';
 import { planSync } from '../domain/syncPlan.js';
 import { getContentKey, getVersion, isPreset } from '../domain/syncRecord.js';
+import { selectLibrary } from './libraryStore.js';
 import { createRecordDirectory, StaleFileError } from './recordDirectory.js';
 import { createStoredValue } from './storedValue.js';
 import { createTimeSlicer } from './timeSlices.js';
@@ -31,10 +32,7 @@ export function createSyncRunner(services, { library, notice }, { storageKey, ge
   let lastStoredState = null;
   let yieldIfDue;
 
-  function getLibrary() {
-    const { userPresets, tombstones } = library.getState();
-    return { presets: userPresets, tombstones };
-  }
+  const getLibrary = () => selectLibrary(library.getState());
 
   /** Planning is synchronous, so its costly part is done here, in slices, and cached. */
   async function cacheContentKeys(records) {
@@ -97,7 +95,7 @@ export function createSyncRunner(services, { library, notice }, { storageKey, ge
     return errors;
   }
 
-  async function reconcile(snapshot) {
+  async function reconcileSnapshot(snapshot) {
     // No await separates planning from merging, so a save cannot fall between them.
     const plan = planSync({ library: getLibrary(), directory: snapshot, baseline });
     const hasChangedLibrary = getRecords(plan.libraryChanges).length > 0;
@@ -149,7 +147,7 @@ export function createSyncRunner(services, { library, notice }, { storageKey, ge
         ...getLibrary().presets,
         ...snapshot.files.map(({ record }) => record),
       ]);
-      return getUri() === uri ? reconcile(snapshot) : null;
+      return getUri() === uri ? reconcileSnapshot(snapshot) : null;
     },
   };
 }

@@ -39,14 +39,14 @@ export function createSyncStore(services, stores) {
   let publishedPresets = null;
   let retryTimer;
   let retryDelayMs = MIN_RETRY_DELAY_MS;
-  let unsubscribeFunctions = [];
+  let unsubscribers = [];
 
   function showBackgroundNotice(message, tone) {
     notice.getState().showBackgroundNotice({ message, tone });
   }
 
   /** The menu is also written once per launch, in case a plug-in was stopped before it could. */
-  async function updatePlugIns({ failure, hasChangedFiles }) {
+  async function updatePlugins({ failure, hasChangedFiles }) {
     const { userPresets } = library.getState();
     const isMenuDue = !failure && userPresets !== publishedPresets;
     const isPublished = isMenuDue && (await publishUserMenu(syncDirectory, userPresets));
@@ -98,7 +98,7 @@ export function createSyncStore(services, stores) {
         showBackgroundNotice(describeConflictCopies(outcome.conflictCopies), 'info');
       }
       if (runner === sharedRunner) {
-        await updatePlugIns(outcome);
+        await updatePlugins(outcome);
       } else if (cloudUri === getCloudUri()) {
         reportCloudOutcome(outcome);
       }
@@ -169,7 +169,7 @@ export function createSyncStore(services, stores) {
           return;
         }
         isActive = true;
-        unsubscribeFunctions = [
+        unsubscribers = [
           library.subscribe(handleLibraryChange),
           settings.subscribe(handleSettingsChange),
           syncDirectory.subscribeToSharedDirectory(() => requestRuns([sharedRunner])),
@@ -179,7 +179,7 @@ export function createSyncStore(services, stores) {
 
       dispose() {
         isActive = false;
-        unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+        unsubscribers.forEach((unsubscribe) => unsubscribe());
         clearTimeout(retryTimer);
       },
 

@@ -15,21 +15,21 @@ import { createSynthEngine } from '../../src/services/synthEngine.js';
 import { createDeclaredModules, createFakeAppState } from '../support/native/declaredModules.js';
 import { getModuleDeclarations } from '../support/native/moduleDeclarations.js';
 
-const listener = () => {};
+const ignoreEvent = () => {};
 
 /** For each native module, a function that uses every feature of its JavaScript adapter. */
 const ADAPTER_DRIVERS = {
   async AudioOutput(module) {
     const appState = createFakeAppState();
     const output = createAudioOutput(module, { appState, isNeededInBackground: () => false });
-    output.subscribe(listener);
+    output.subscribe(ignoreEvent);
     await output.start();
     appState.emit('change', 'background');
   },
 
   async BluetoothMidi(module) {
-    const bluetooth = createBluetooth(module, { midiDevices: { subscribe: listener } });
-    bluetooth.subscribe(listener);
+    const bluetooth = createBluetooth(module, { midiDevices: { subscribe: ignoreEvent } });
+    bluetooth.subscribe(ignoreEvent);
     await bluetooth.startScan();
     await bluetooth.stopScan();
     await bluetooth.connect('device');
@@ -38,13 +38,13 @@ const ADAPTER_DRIVERS = {
 
   ComputerKeyboard(module, platformName) {
     createComputerKeyboard(module, { appState: createFakeAppState(), platformName }).subscribe(
-      listener
+      ignoreEvent
     );
   },
 
   async Entitlements(module) {
     const entitlements = createAppStoreEntitlements(module);
-    entitlements.subscribe(listener);
+    entitlements.subscribe(ignoreEvent);
     await entitlements.isUnlocked();
     await entitlements.getPrice();
     await entitlements.purchase();
@@ -55,7 +55,7 @@ const ADAPTER_DRIVERS = {
   async IncomingFiles(module) {
     module.results.takeFiles.mockReturnValue([]);
     const files = createIncomingFiles(module);
-    files.subscribeToIncomingFiles(listener);
+    files.subscribeToIncomingFiles(ignoreEvent);
     await files.takeIncomingFiles();
   },
 
@@ -67,7 +67,7 @@ const ADAPTER_DRIVERS = {
     module.results.copyState.mockReturnValue('');
     module.results.pickFiles.mockReturnValue([]);
     const host = createPluginHost(module, 1);
-    host.subscribeToVisibility(listener);
+    host.subscribeToVisibility(ignoreEvent);
     host.getState();
     host.setCurrentPreset({ id: 'preset', name: 'Pad' });
     host.setParameterTouched('cutoff', true);
@@ -78,7 +78,7 @@ const ADAPTER_DRIVERS = {
 
   async SharedDirectory(module) {
     const directory = createSyncDirectory(null, module);
-    directory.subscribeToSharedDirectory(listener);
+    directory.subscribeToSharedDirectory(ignoreEvent);
     directory.getSharedDirectoryUri();
     directory.notifySharedDirectoryChanged();
     await directory.writeUserMenu('menu');

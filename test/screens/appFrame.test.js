@@ -1,9 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 import App from '../../App.js';
-import { createEmitter } from '../../dev/emitter.js';
 import { createMemoryStorage } from '../../dev/memoryStorage.js';
 import { THEMES } from '../../src/constants/theme.js';
+import { createEmitter } from '../../src/services/emitter.js';
 import { createTestServices } from '../support/createTestServices.js';
 import { createFakeHost } from '../support/fakeHost.js';
 import { createKeyboardFingers } from '../support/keyboardGestures.js';

@@ -52,29 +52,32 @@ describe('the panels', () => {
         expectChange(path, () => dragKnob(path, [0, isHigh ? 60 : -60]));
       }
     }
-    function choose(path, ...labels) {
+    function chooseOption(path, ...labels) {
       expectChange(path, () => labels.forEach(pressControl));
       turnNewKnobs();
     }
 
-    choose('model', 'Model: Analog', 'Modal');
+    chooseOption('model', 'Model: Analog', 'Modal');
     pressControl('Filter');
-    choose('filterType', 'Morph');
+    chooseOption('filterType', 'Morph');
     for (const label of ['Envelopes', 'Filter envelope', 'Pitch envelope', 'LFO']) {
       pressControl(label);
       turnNewKnobs();
     }
-    choose('lfoShape', 'Drift');
-    choose('lfoTarget', 'Material');
-    choose('lfoSync', 'LFO sync');
+    chooseOption('lfoShape', 'Drift');
+    chooseOption('lfoTarget', 'Material');
+    chooseOption('lfoSync', 'LFO sync');
     pressControl('FX');
     for (let slotIndex = 0; slotIndex < EFFECT_SLOT_COUNT; slotIndex += 1) {
       const slotName = `Slot ${slotIndex + 1}`;
       pressControl(slotName);
       for (const { type, label, parameters } of EFFECTS.slice(1)) {
-        choose(`fx.${slotIndex}.type`, new RegExp(`^${slotName} effect:`), label);
+        chooseOption(`fx.${slotIndex}.type`, new RegExp(`^${slotName} effect:`), label);
         if (parameters.some(({ key }) => key === 'isTempoSynced')) {
-          choose(`fx.${slotIndex}.${type}.isTempoSynced`, `FX ${slotIndex + 1} · ${type} sync`);
+          chooseOption(
+            `fx.${slotIndex}.${type}.isTempoSynced`,
+            `FX ${slotIndex + 1} · ${type} sync`
+          );
         }
       }
     }
@@ -220,17 +223,17 @@ describe('the actions', () => {
 });
 
 describe('MIDI Learn', () => {
-  /** Opens the Filter panel with a controller connected; `learn` binds a CC to a knob. */
+  /** Opens the Filter panel with a controller connected; `learnMapping` binds a CC to a knob. */
   async function renderWithController() {
     const app = await renderPanel('Filter');
     act(() => app.services.midiDevices.connectDevice(VIRTUAL_CONTROLLER));
-    async function learn(path, cc) {
+    async function learnMapping(path, cc) {
       longPressKnob(path);
       await act(async () =>
         app.engine.emitChanges({ controlChange: { channel: 1, cc, value: 0 } })
       );
     }
-    return { ...app, learn, getMappings: () => app.stores.midi.getState().mappings };
+    return { ...app, learnMapping, getMappings: () => app.stores.midi.getState().mappings };
   }
 
   test('says so when no controller is connected', async () => {
@@ -253,19 +256,19 @@ describe('MIDI Learn', () => {
   });
 
   test('names the controller and the knob that it moved from', async () => {
-    const { learn } = await renderWithController();
-    await learn('resonance', 74);
+    const { learnMapping } = await renderWithController();
+    await learnMapping('resonance', 74);
     pressControl('Done');
 
-    await learn('cutoff', 74);
+    await learnMapping('cutoff', 74);
 
     expect(screen.getByText('Mapped to CC 74 on channel 1')).toBeOnTheScreen();
     expect(screen.getByText(/^Moved here from Resonance/)).toBeOnTheScreen();
   });
 
   test('removes the mapping of a mapped knob', async () => {
-    const { learn, getMappings } = await renderWithController();
-    await learn('cutoff', 74);
+    const { learnMapping, getMappings } = await renderWithController();
+    await learnMapping('cutoff', 74);
     pressControl('Done');
     longPressKnob('cutoff');
 
@@ -275,8 +278,8 @@ describe('MIDI Learn', () => {
   });
 
   test('a mapped knob says when it waits for its controller', async () => {
-    const { learn, engine } = await renderWithController();
-    await learn('cutoff', 74);
+    const { learnMapping, engine } = await renderWithController();
+    await learnMapping('cutoff', 74);
     pressControl('Done');
 
     act(() => engine.emitChanges({ softTakeoverPaths: ['cutoff'] }));

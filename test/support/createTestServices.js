@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { createEmitter } from '../../dev/emitter.js';
 import { createMemoryStorage } from '../../dev/memoryStorage.js';
 import { createMemorySyncDirectory } from '../../dev/memorySyncDirectory.js';
 import { createSimulatedBluetooth } from '../../dev/simulatedBluetooth.js';
 import { createSimulatedEntitlements } from '../../dev/simulatedEntitlements.js';
 import { createSimulatedMidiDevices } from '../../dev/simulatedMidiDevices.js';
+import { createEmitter } from '../../src/services/emitter.js';
 import { createFakeEngine } from './fakeEngine.js';
 import { createFakeFiles } from './fakeFiles.js';
 

@@ -1,9 +1,10 @@
 import { PARAMETERS } from '../../src/constants/parameters.js';
+import { createEmitter } from '../../src/services/emitter.js';
 import { SCOPE_LENGTH } from '../../src/services/engineLayout.js';
 
 export const FAKE_METER = { left: 0.5, right: 0.25, isClipping: false, voiceCount: 0 };
 
-export const FAKE_SCOPE = Float32Array.from(
+const FAKE_SCOPE = Float32Array.from(
   { length: SCOPE_LENGTH },
   (_, index) => 0.5 * Math.sin((6 * Math.PI * index) / SCOPE_LENGTH)
 );
@@ -14,7 +15,7 @@ const DEFAULT_VALUES = Object.fromEntries(
 
 /** Records every call. `emitChanges(changes)` notifies the listeners as `pollChanges` would. */
 export function createFakeEngine() {
-  const listeners = new Set();
+  const { subscribe, emit } = createEmitter();
   return {
     noteOn: jest.fn(),
     noteOff: jest.fn(),
@@ -30,10 +31,7 @@ export function createFakeEngine() {
     getMeter: jest.fn(() => FAKE_METER),
     getScope: jest.fn(() => FAKE_SCOPE),
     pollChanges: jest.fn(),
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    emitChanges: (changes) => listeners.forEach((listener) => listener(changes)),
+    subscribe,
+    emitChanges: emit,
   };
 }

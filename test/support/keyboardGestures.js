@@ -30,7 +30,7 @@ export function createKeyboardFingers() {
     });
   }
 
-  function placeTouch(callbackName, id, noteName) {
+  function setTouchPoint(callbackName, id, noteName) {
     touchesById.set(id, { id, ...getKeyPoint(noteName) });
     return sendTouches(callbackName, [touchesById.get(id)]);
   }
@@ -42,8 +42,8 @@ export function createKeyboardFingers() {
   }
 
   return {
-    press: (id, noteName) => placeTouch('onTouchesDown', id, noteName),
-    slide: (id, noteName) => placeTouch('onTouchesMove', id, noteName),
+    press: (id, noteName) => setTouchPoint('onTouchesDown', id, noteName),
+    slide: (id, noteName) => setTouchPoint('onTouchesMove', id, noteName),
     lift: (id) => removeTouches('onTouchesUp', [id]),
     cancelAll: () => removeTouches('onTouchesCancelled', [...touchesById.keys()]),
   };

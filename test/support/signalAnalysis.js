@@ -2,7 +2,6 @@
 
 // Global lookups are slow inside Jest's sandbox, so the loops use local bindings.
 const { abs, floor, log10, log2, max, round, sqrt } = Math;
-const { isFinite: isFiniteNumber } = Number;
 
 const MIN_AMPLITUDE = 1e-15;
 
@@ -24,10 +23,6 @@ export function getIntervalCents(frequencyHz, referenceHz) {
 export function sliceSeconds(samples, sampleRate, startSeconds, endSeconds) {
   const endIndex = endSeconds === undefined ? samples.length : round(endSeconds * sampleRate);
   return samples.subarray(round(startSeconds * sampleRate), endIndex);
-}
-
-export function areSamplesFinite(samples) {
-  return samples.every((sample) => isFiniteNumber(sample));
 }
 
 export function getPeak(samples) {

@@ -13,14 +13,14 @@ const WINDOW_COEFFICIENTS = [
 ];
 const AUDIBLE_BAND = { minHz: 20, maxHz: 20000 };
 
-function memoize(createValue) {
+function memoizeByKey(createValue) {
   const valuesByKey = new Map();
   return (key) => valuesByKey.get(key) ?? valuesByKey.set(key, createValue(key)).get(key);
 }
 
-const getTransform = memoize((size) => new FFT(size));
+const getTransform = memoizeByKey((size) => new FFT(size));
 
-const getWindow = memoize((length) =>
+const getWindow = memoizeByKey((length) =>
   Float64Array.from({ length }, (_, index) =>
     WINDOW_COEFFICIENTS.reduce(
       (sum, coefficient, term) => sum + coefficient * cos((2 * PI * term * index) / length),

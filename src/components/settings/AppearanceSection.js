@@ -1,6 +1,7 @@
 import Palette from 'lucide-react-native/icons/palette';
 import Piano from 'lucide-react-native/icons/piano';
 import { THEME_NAMES } from '../../constants/theme.js';
+import { KEYBOARD_SIZES } from '../../domain/keyboardRange.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import SegmentedControl from '../ui/SegmentedControl.js';
@@ -8,7 +9,10 @@ import SettingsRow from './SettingsRow.js';
 import SettingsSection from './SettingsSection.js';
 
 const THEME_OPTIONS = THEME_NAMES.map((name) => ({ value: name, label: name }));
-const KEYBOARD_SIZE_OPTIONS = [37, 88].map((size) => ({ value: size, label: `${size} keys` }));
+const KEYBOARD_SIZE_OPTIONS = KEYBOARD_SIZES.map((size) => ({
+  value: size,
+  label: `${size} keys`,
+}));
 
 export default function AppearanceSection() {
   const themeName = useTheme().name;

@@ -9,7 +9,7 @@ export default function ClearMappingsSheet({ onClose }) {
   const mappingCount = useAppStore('midi', (state) => state.mappings.length);
   const clearMappings = useAppStore('midi', (state) => state.clearMappings);
 
-  function confirm() {
+  function handleConfirm() {
     onClose();
     clearMappings();
   }
@@ -25,7 +25,7 @@ export default function ClearMappingsSheet({ onClose }) {
             isLarge
             variant="danger"
             label={`Clear ${formatCount(mappingCount, 'mapping')}`}
-            onPress={confirm}
+            onPress={handleConfirm}
           />
         </>
       }

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
+import { splitIntoChunks } from '../../domain/splitIntoChunks.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import AppText from '../ui/AppText.js';
@@ -7,13 +8,7 @@ import Button from '../ui/Button.js';
 import Sheet from '../ui/Sheet.js';
 
 const ALL_CHANNELS = 0;
-const CHANNEL_COUNT = 16;
-
-function getChannelRows(columnCount) {
-  return Array.from({ length: CHANNEL_COUNT / columnCount }, (_, rowIndex) =>
-    Array.from({ length: columnCount }, (__, index) => rowIndex * columnCount + index + 1)
-  );
-}
+const CHANNELS = Array.from({ length: 16 }, (_, index) => index + 1);
 
 export default function MidiChannelSheet({ onClose }) {
   const { isWide } = useLayout();
@@ -29,7 +24,7 @@ export default function MidiChannelSheet({ onClose }) {
     <Sheet title="MIDI channel" maxWidth={480} onClose={onClose}>
       <AppText tone="muted">Choose which channel Siang listens on.</AppText>
       <View role="radiogroup" aria-label="MIDI channel" style={styles.grid}>
-        {[[ALL_CHANNELS], ...getChannelRows(isWide ? 8 : 4)].map((channels) => (
+        {[[ALL_CHANNELS], ...splitIntoChunks(CHANNELS, isWide ? 8 : 4)].map((channels) => (
           <View key={channels[0]} style={styles.row}>
             {channels.map((channel) => (
               <Button

@@ -2,6 +2,7 @@ import Music from 'lucide-react-native/icons/music';
 import Sun from 'lucide-react-native/icons/sun';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import { StyleSheet } from 'react-native';
+import { formatReferencePitch } from '../../domain/tuningLabel.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
 import { useServices } from '../../hooks/useServices.js';
 import Button from '../ui/Button.js';
@@ -18,7 +19,7 @@ export default function PlayingSection({ onOpenSheet }) {
       <SettingsRow
         icon={Music}
         title="Tuning"
-        subtitle={`Reference pitch ${Number(referenceHz.toFixed(1))} Hz`}
+        subtitle={`Reference pitch ${formatReferencePitch(referenceHz)}`}
         footer={<TuningSystemControl style={styles.tuningControl} />}
       >
         <Button

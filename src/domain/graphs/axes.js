@@ -32,8 +32,8 @@ export const FREQUENCY_TICKS = [
 ];
 
 function formatTickTime(seconds) {
-  const format = (number) => Number(number.toPrecision(3));
-  return seconds < 1 ? `${format(seconds * 1000)} ms` : `${format(seconds)} s`;
+  const roundNumber = (number) => Number(number.toPrecision(3));
+  return seconds < 1 ? `${roundNumber(seconds * 1000)} ms` : `${roundNumber(seconds)} s`;
 }
 
 /** Returns ticks at round times, for an axis that is `durationSeconds` long and starts at `startX`. */

@@ -110,14 +110,14 @@ function createToneGraph(cycleCount, mix, wetPoints) {
 
 function createDistortionGraph({ mix, params }) {
   const cycleCount = 2;
-  const saturate = (value) => value / Math.hypot(1, value);
+  const saturateSample = (value) => value / Math.hypot(1, value);
   const inputPeak = 0.25 * fromDecibels(params.inputGainDb);
-  const [min, max] = [-1, 1].map((sign) => saturate(sign * inputPeak + params.biasAmount));
+  const [min, max] = [-1, 1].map((sign) => saturateSample(sign * inputPeak + params.biasAmount));
   const cutoffPerSegment = (params.lowpassCutoffHz * cycleCount) / (TEST_TONE_HZ * SEGMENT_COUNT);
   const smoothing = -Math.expm1(-2 * Math.PI * cutoffPerSegment);
   let lowpassOutput = 0;
   const wetPoints = sampleCurve((x) => {
-    const output = saturate(inputPeak * getSine(x * cycleCount) + params.biasAmount);
+    const output = saturateSample(inputPeak * getSine(x * cycleCount) + params.biasAmount);
     lowpassOutput += smoothing * ((2 * (output - min)) / (max - min) - 1 - lowpassOutput);
     return lowpassOutput;
   }, SEGMENT_COUNT);

@@ -13,18 +13,18 @@ function formatExcursion(target, depth) {
   if (depth === 0) {
     return 'Depth is 0';
   }
-  const format = (unit, value) => formatParameterValue({ unit, min: 0 }, value);
+  const formatValue = (unit, value) => formatParameterValue({ unit, min: 0 }, value);
   switch (target) {
     case 'Pitch': {
       const semitones = 12 * depth ** 3;
-      return `±${semitones < 1 ? format('cents', 100 * semitones) : format('semitones', semitones)}`;
+      return `±${semitones < 1 ? formatValue('cents', 100 * semitones) : formatValue('semitones', semitones)}`;
     }
     case 'Cutoff':
-      return `±${format('octaves', 4 * depth)}`;
+      return `±${formatValue('octaves', 4 * depth)}`;
     case 'Amp':
-      return `−${format('ratio', depth)}`;
+      return `−${formatValue('ratio', depth)}`;
     default:
-      return `±${format('ratio', depth / 2)}`;
+      return `±${formatValue('ratio', depth / 2)}`;
   }
 }
 

@@ -11,24 +11,24 @@ export async function getPoint(locator, { x = 0.5, y = 0.5 } = {}) {
 export async function createTouchscreen(page) {
   const session = await page.context().newCDPSession(page);
   const touchesById = new Map();
-  const dispatch = (type, touchPoints) =>
+  const dispatchTouches = (type, touchPoints) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
 
   /** Moves a finger that is down to `point`, in one event. */
-  function place(id, point) {
+  function setTouchPoint(id, point) {
     touchesById.set(id, { id, ...point });
-    return dispatch('touchMove', [...touchesById.values()]);
+    return dispatchTouches('touchMove', [...touchesById.values()]);
   }
 
   return {
-    place,
+    setTouchPoint,
 
     /** Puts one finger on each point, in a single event, and returns their ids. */
     async press(...points) {
       const firstId = Math.max(0, ...touchesById.keys()) + 1;
       const ids = points.map((_, index) => firstId + index);
       ids.forEach((id, index) => touchesById.set(id, { id, ...points[index] }));
-      await dispatch('touchStart', [...touchesById.values()]);
+      await dispatchTouches('touchStart', [...touchesById.values()]);
       return ids;
     },
 
@@ -37,14 +37,14 @@ export async function createTouchscreen(page) {
       for (const progress of MOVE_STEPS) {
         const x = start.x + progress * (point.x - start.x);
         const y = start.y + progress * (point.y - start.y);
-        await place(id, { x, y });
+        await setTouchPoint(id, { x, y });
       }
     },
 
     async release(...ids) {
       const touches = ids.map((id) => touchesById.get(id));
       ids.forEach((id) => touchesById.delete(id));
-      await dispatch('touchEnd', touches);
+      await dispatchTouches('touchEnd', touches);
     },
   };
 }

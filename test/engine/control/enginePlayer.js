@@ -8,7 +8,7 @@ export const SAMPLE_RATE = 48000;
 /** Without feedback, FM FB is a sine, so each component of the output is one note. */
 export const SINE_PATCH = createPatch({ model: 'FM FB', edit1: 0, ampEnv: { release: 20 } });
 
-const SETTLE_SECONDS = 0.1;
+const TRANSIENT_SECONDS = 0.1;
 const ANALYSIS_SECONDS = 0.4;
 const AUDIBLE_LEVEL_DB = -50;
 const CANDIDATE_NOTES = Array.from({ length: 37 }, (_, index) => 60 + index);
@@ -31,7 +31,7 @@ export function createPlayer(options) {
   engine.subscribe(listener);
 
   function measureSpectrum() {
-    render(SETTLE_SECONDS);
+    render(TRANSIENT_SECONDS);
     const { left, sampleRate } = render(ANALYSIS_SECONDS);
     return getSpectrum(left, sampleRate);
   }

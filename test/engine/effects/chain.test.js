@@ -17,7 +17,7 @@ import {
 } from '../../support/signalAnalysis.js';
 import {
   ACTIVE_EFFECT_TYPES,
-  BLIP,
+  TONE_BURST,
   findRiseTimesMs,
   getSpanLevelDb,
   renderChain,
@@ -37,7 +37,7 @@ const createPatchEvent = (timeSeconds, differences) =>
 
 test('runs the same effect in all three slots in series', () => {
   const audio = renderChain(
-    BLIP,
+    TONE_BURST,
     [50, 110, 230].map((timeMs) => createEchoSlot(timeMs)),
     { note: 81 }
   );
@@ -47,9 +47,11 @@ test('runs the same effect in all three slots in series', () => {
 
 test('keeps a tail ringing over a patch change that keeps the effect type', () => {
   const fx = [createEffectSlot('Reverb', 0.5)];
-  const events = [createPatchEvent(0.2, { ...BLIP, model: 'Dual', fx })];
+  const events = [createPatchEvent(0.2, { ...TONE_BURST, model: 'Dual', fx })];
 
-  const [changed, unchanged] = [events, []].map((list) => renderChain(BLIP, fx, { events: list }));
+  const [changed, unchanged] = [events, []].map((list) =>
+    renderChain(TONE_BURST, fx, { events: list })
+  );
 
   expect(getSpanLevelDb(changed, 0.3)).toBeCloseTo(getSpanLevelDb(unchanged, 0.3), 1);
 });

@@ -1,9 +1,9 @@
-import { approximate } from '../../support/approximate.js';
+import { matchCloseValues } from '../../support/matchCloseValues.js';
 import { getLeftSpectrum } from '../../support/noteRendering.js';
 import { getLargestDifference, getPeak } from '../../support/signalAnalysis.js';
 import { getLevelDb } from '../../support/spectrumAnalysis.js';
 import {
-  BLIP,
+  TONE_BURST,
   findRiseTimesMs,
   getSpanLevelDb,
   renderEffect,
@@ -20,8 +20,8 @@ const PLAIN_DELAY = {
   crossfeedAmount: 0,
 };
 
-function renderBlip(params, options) {
-  return renderEffect(BLIP, 'Delay', { ...PLAIN_DELAY, ...params }, { note: 81, ...options });
+function renderToneBurst(params, options) {
+  return renderEffect(TONE_BURST, 'Delay', { ...PLAIN_DELAY, ...params }, { note: 81, ...options });
 }
 
 function getEchoLevelDb(audio, echoNumber) {
@@ -29,9 +29,9 @@ function getEchoLevelDb(audio, echoNumber) {
 }
 
 test.each([44100, 96000])('echoes at multiples of the delay time at %i Hz', (sampleRate) => {
-  const audio = renderBlip({ delayTimeMs: 170 }, { sampleRate });
+  const audio = renderToneBurst({ delayTimeMs: 170 }, { sampleRate });
 
-  expect(findRiseTimesMs(audio)).toEqual(approximate([170, 340, 510], 1.1));
+  expect(findRiseTimesMs(audio)).toEqual(matchCloseValues([170, 340, 510], 1.1));
 });
 
 test.each([
@@ -41,28 +41,28 @@ test.each([
 ])('synced to %i BPM, a 1/%i note echoes after %f ms', (tempo, divisionDenominator, expectedMs) => {
   const params = { isTempoSynced: 1, divisionDenominator, feedbackGain: 0 };
 
-  const audio = renderBlip(params, { parameters: { tempo } });
+  const audio = renderToneBurst(params, { parameters: { tempo } });
 
-  expect(findRiseTimesMs(audio)).toEqual(approximate([expectedMs], 1.1));
+  expect(findRiseTimesMs(audio)).toEqual(matchCloseValues([expectedMs], 1.1));
 });
 
 test('holds a half note at 20 BPM', () => {
   const params = { isTempoSynced: 1, divisionDenominator: 2 };
 
-  const audio = renderBlip(params, { parameters: { tempo: 20 }, durationSeconds: 6.1 });
+  const audio = renderToneBurst(params, { parameters: { tempo: 20 }, durationSeconds: 6.1 });
 
   expect(findRiseTimesMs(audio)).toEqual([6000]);
 });
 
 test('ignores the tempo when it is not synced', () => {
-  const [slow, fast] = [60, 180].map((tempo) => renderBlip({}, { parameters: { tempo } }));
+  const [slow, fast] = [60, 180].map((tempo) => renderToneBurst({}, { parameters: { tempo } }));
 
   expect(getPeak(slow.left)).toBeGreaterThan(0.05);
   expect(getLargestDifference(slow.left, fast.left)).toBe(0);
 });
 
 test.each([0.25, 0.8])('scales each echo by a feedback of %f', (feedbackGain) => {
-  const audio = renderBlip({ feedbackGain });
+  const audio = renderToneBurst({ feedbackGain });
 
   const stepDb = getEchoLevelDb(audio, 3) - getEchoLevelDb(audio, 2);
 
@@ -80,13 +80,13 @@ test('loses 3 dB at the tone frequency on each pass', () => {
 });
 
 test('keeps the echoes centered without crossfeed', () => {
-  const { left, right } = renderBlip({});
+  const { left, right } = renderToneBurst({});
 
   expect(getLargestDifference(left, right)).toBe(0);
 });
 
 test('alternates the echoes between left and right at full crossfeed', () => {
-  const audio = renderBlip({ crossfeedAmount: 1 });
+  const audio = renderToneBurst({ crossfeedAmount: 1 });
 
   expect(findRiseTimesMs(audio)).toEqual([100, 300, 500]);
   expect(findRiseTimesMs(swapChannels(audio))).toEqual([200, 400]);

@@ -8,9 +8,9 @@ export const ACTIVE_EFFECT_TYPES = EFFECT_TYPES.filter((type) => type !== 'None'
 
 export const SAW = {};
 export const SINE = { model: 'VPM', edit1: 0 };
-export const NOISE = { model: 'Perc', edit1: 0.8, edit2: 0 };
+const NOISE = { model: 'Perc', edit1: 0.8, edit2: 0 };
 /** A sine that is over after 10 ms. */
-export const BLIP = { ...SINE, ampEnv: { attack: 1, decay: 9, sustain: 0, release: 0 } };
+export const TONE_BURST = { ...SINE, ampEnv: { attack: 1, decay: 9, sustain: 0, release: 0 } };
 /** Noise that is over after 1 ms. */
 export const IMPULSE = { ...NOISE, ampEnv: { attack: 0, decay: 1, sustain: 0, release: 0 } };
 

@@ -1,4 +1,4 @@
-import { approximate } from '../../support/approximate.js';
+import { matchCloseValues } from '../../support/matchCloseValues.js';
 import { getLeftSpectrum } from '../../support/noteRendering.js';
 import {
   getCorrelation,
@@ -13,7 +13,7 @@ import {
   getLevelDb,
 } from '../../support/spectrumAnalysis.js';
 import {
-  BLIP,
+  TONE_BURST,
   findRiseTimesMs,
   getSpanLevelDb,
   renderChain,
@@ -44,7 +44,7 @@ describe('Chorus', () => {
   test.each([4, 7])('spaces its sidebands by a rate of %i Hz', (rateHz) => {
     const sidebandsHz = getSidebandsHz({ rateHz, depthMs: 0.05 });
 
-    expect(sidebandsHz).toEqual(approximate([-rateHz, 0, rateHz], 0.05));
+    expect(sidebandsHz).toEqual(matchCloseValues([-rateHz, 0, rateHz], 0.05));
   });
 
   test.each([2, 5])('bends the pitch as far as a depth of %i ms implies', (depthMs) => {
@@ -60,9 +60,9 @@ describe('Chorus', () => {
   test.each([8, 27])('delays its first copy by %i ms', (delayTimeMs) => {
     const getOnsetMs = ({ left, sampleRate }) => 1000 * getOnsetSeconds(left, sampleRate);
 
-    const audio = renderEffect(BLIP, 'Chorus', { delayTimeMs, depthMs: 0 });
+    const audio = renderEffect(TONE_BURST, 'Chorus', { delayTimeMs, depthMs: 0 });
 
-    expect(getOnsetMs(audio) - getOnsetMs(renderChain(BLIP, []))).toBeCloseTo(delayTimeMs, 1);
+    expect(getOnsetMs(audio) - getOnsetMs(renderChain(TONE_BURST, []))).toBeCloseTo(delayTimeMs, 1);
   });
 
   test('widens a centered saw', () => {
@@ -103,7 +103,7 @@ describe('Phaser', () => {
     );
 
     const octaves = notches.map(({ frequencyHz }) => Math.log2(frequencyHz / centerFrequencyHz));
-    expect(octaves).toEqual(approximate([-1.9, 0, 1.9], 0.1));
+    expect(octaves).toEqual(matchCloseValues([-1.9, 0, 1.9], 0.1));
     expect(notches[1].gainDb).toBeLessThan(-40);
   });
 
@@ -153,7 +153,9 @@ describe('Tremolo', () => {
   test.each([60, 180])('pulses at its own rate at %i BPM when it is not synced', (tempo) => {
     const audio = renderTremolo({ ...SQUARE, rateHz: 4 }, { parameters: { tempo } });
 
-    expect(getIntervals(findRiseTimesMs(audio, 0.5))).toEqual(approximate([250, 250, 250, 250], 3));
+    expect(getIntervals(findRiseTimesMs(audio, 0.5))).toEqual(
+      matchCloseValues([250, 250, 250, 250], 3)
+    );
   });
 
   test.each([
@@ -164,7 +166,7 @@ describe('Tremolo', () => {
 
     const audio = renderTremolo(params, { parameters: { tempo } });
 
-    expect(findRiseTimesMs(audio, 0.4)).toEqual(approximate(expectedMs, 2.1));
+    expect(findRiseTimesMs(audio, 0.4)).toEqual(matchCloseValues(expectedMs, 2.1));
   });
 
   test.each([0.3, 0.8])('dips by a depth of %f', (modulationDepth) => {
@@ -181,7 +183,7 @@ describe('Tremolo', () => {
       return envelope.filter(isBetween).length / envelope.length;
     };
 
-    expect([0, 0.5, 1].map(getTransitionShare)).toEqual(approximate([0.59, 0.2, 0.05], 0.03));
+    expect([0, 0.5, 1].map(getTransitionShare)).toEqual(matchCloseValues([0.59, 0.2, 0.05], 0.03));
   });
 
   test.each([

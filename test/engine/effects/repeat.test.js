@@ -1,13 +1,19 @@
 import { createNoteEvents } from '../../../scripts/offline/offlineRenderer.js';
-import { approximate } from '../../support/approximate.js';
+import { matchCloseValues } from '../../support/matchCloseValues.js';
 import { createParameterEvent, getPitchAt } from '../../support/noteRendering.js';
-import { BLIP, findRiseTimesMs, getSpanLevelDb, renderEffect, SINE } from './effectRendering.js';
+import {
+  TONE_BURST,
+  findRiseTimesMs,
+  getSpanLevelDb,
+  renderEffect,
+  SINE,
+} from './effectRendering.js';
 
 // At the default tempo of 120 BPM and the default division of 1/16.
 const SLICE_SECONDS = 0.125;
 
-function renderBlip(params, options) {
-  return renderEffect(BLIP, 'Repeat', params, { note: 81, durationSeconds: 1.1, ...options });
+function renderToneBurst(params, options) {
+  return renderEffect(TONE_BURST, 'Repeat', params, { note: 81, durationSeconds: 1.1, ...options });
 }
 
 test.each([
@@ -15,13 +21,13 @@ test.each([
   [120, 12, [0, 166.7, 333.3, 500]],
   [100, 8, [0, 300, 600, 900]],
 ])('at %i BPM, repeats a slice every 1/%i note', (tempo, divisionDenominator, expectedMs) => {
-  const audio = renderBlip({ divisionDenominator }, { parameters: { tempo } });
+  const audio = renderToneBurst({ divisionDenominator }, { parameters: { tempo } });
 
-  expect(findRiseTimesMs(audio)).toEqual(approximate(expectedMs, 1.1));
+  expect(findRiseTimesMs(audio)).toEqual(matchCloseValues(expectedMs, 1.1));
 });
 
 test.each([1, 7])('plays the slice and then %i repeats', (repeatCount) => {
-  expect(findRiseTimesMs(renderBlip({ repeatCount }))).toHaveLength(repeatCount + 1);
+  expect(findRiseTimesMs(renderToneBurst({ repeatCount }))).toHaveLength(repeatCount + 1);
 });
 
 test('mutes the end of every slice that the gate leaves out', () => {
@@ -40,7 +46,9 @@ test('lowers each repeat by the fade', () => {
     getSpanLevelDb(audio, index * SLICE_SECONDS + 0.02, index * SLICE_SECONDS + 0.1)
   );
 
-  expect(repeatsDb.map((levelDb) => levelDb - liveDb)).toEqual(approximate([-5, -10, -15], 0.1));
+  expect(repeatsDb.map((levelDb) => levelDb - liveDb)).toEqual(
+    matchCloseValues([-5, -10, -15], 0.1)
+  );
 });
 
 test('records a new slice at the start of each cycle', () => {
@@ -54,7 +62,7 @@ test('records a new slice at the start of each cycle', () => {
   );
 
   expect([0.44, 0.56, 0.69].map((time) => getPitchAt(audio, time))).toEqual(
-    approximate([60, 72, 72], 0.1)
+    matchCloseValues([60, 72, 72], 0.1)
   );
 });
 
@@ -62,9 +70,9 @@ test('passes a note that starts in the middle of a cycle whose first slice was s
   // The first note is over at once, but stays held, so the beat grid keeps running.
   const events = createNoteEvents(84, { startSeconds: 0.76 });
 
-  const audio = renderBlip({}, { events });
+  const audio = renderToneBurst({}, { events });
 
-  expect(findRiseTimesMs(audio).slice(4)).toEqual(approximate([760, 885], 1.1));
+  expect(findRiseTimesMs(audio).slice(4)).toEqual(matchCloseValues([760, 885], 1.1));
 });
 
 test('follows a tempo change under a held note', () => {
@@ -77,5 +85,5 @@ test('follows a tempo change under a held note', () => {
     { note: 81, events, durationSeconds: 0.9 }
   );
 
-  expect(findRiseTimesMs(audio)).toEqual(approximate([0, 125, 250, 500, 750], 1.1));
+  expect(findRiseTimesMs(audio)).toEqual(matchCloseValues([0, 125, 250, 500, 750], 1.1));
 });

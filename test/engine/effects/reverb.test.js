@@ -12,7 +12,7 @@ import {
   getBandLevelDb,
   getSpectralFlatness,
 } from '../../support/spectrumAnalysis.js';
-import { BLIP, IMPULSE, renderEffect } from './effectRendering.js';
+import { TONE_BURST, IMPULSE, renderEffect } from './effectRendering.js';
 
 // The share of Gaussian noise that lies beyond one standard deviation.
 const GAUSSIAN_OUTLIER_SHARE = 0.3173;
@@ -40,7 +40,7 @@ test.each([
 ])('decays by 60 dB in %f s at size %f and %i Hz', (decayTimeSeconds, roomSize, sampleRate) => {
   const options = { note: 69, sampleRate, durationSeconds: 0.8 * decayTimeSeconds + 0.2 };
 
-  const { left } = renderEffect(BLIP, 'Reverb', { decayTimeSeconds, roomSize }, options);
+  const { left } = renderEffect(TONE_BURST, 'Reverb', { decayTimeSeconds, roomSize }, options);
 
   expect(getDecayTimeSeconds(left, sampleRate) / decayTimeSeconds).toBeCloseTo(1, 0.7);
 });

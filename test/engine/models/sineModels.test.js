@@ -1,6 +1,6 @@
 import { MODELS_BY_NAME } from '../../../src/constants/models.js';
-import { approximate } from '../../support/approximate.js';
 import { CLICK_STEP_RATIO, getStepRatio } from '../../support/clickAnalysis.js';
+import { matchCloseValues } from '../../support/matchCloseValues.js';
 import {
   createParameterEvent,
   getLeftSpectrum,
@@ -48,13 +48,13 @@ describe('Ring/Cross', () => {
   test('has only the sum and the difference of its sines without Cross', () => {
     const audio = renderFullDepth('Ring/Cross', RATIO_2_5, 0);
 
-    expect(getPartialRatios(audio)).toEqual(approximate([1.5, 3.5], 0.001));
+    expect(getPartialRatios(audio)).toEqual(matchCloseValues([1.5, 3.5], 0.001));
   });
 
   test('restores the carrier and adds higher sidebands with Cross', () => {
     const ratios = getPartialRatios(renderFullDepth('Ring/Cross', RATIO_2_5, 1), 30);
 
-    expect(ratios).toEqual(expect.arrayContaining(approximate([1, 4, 6, 8.5, 11], 0.001)));
+    expect(ratios).toEqual(expect.arrayContaining(matchCloseValues([1, 4, 6, 8.5, 11], 0.001)));
   });
 });
 
@@ -108,7 +108,7 @@ describe('FM FB', () => {
   test('approaches a saw at a feedback of one radian', () => {
     const audio = renderFullDepth('FM FB', ONE_RADIAN, 0);
 
-    expect(getHarmonicsDb(audio, [2, 3, 4])).toEqual(approximate([-8, -13, -16], 1));
+    expect(getHarmonicsDb(audio, [2, 3, 4])).toEqual(matchCloseValues([-8, -13, -16], 1));
   });
 
   test('keeps only odd harmonics at full Hollow', () => {
@@ -134,14 +134,14 @@ describe('Additive', () => {
   ])('has nothing above eight partials in the %s spectrum', (_, edit2, expectedRatios) => {
     const audio = renderFullDepth('Additive', EIGHT_PARTIALS, edit2);
 
-    expect(getPartialRatios(audio)).toEqual(approximate(expectedRatios, 0.01));
+    expect(getPartialRatios(audio)).toEqual(matchCloseValues(expectedRatios, 0.01));
   });
 
   test('favors octaves and fifths in the organ spectrum', () => {
     const audio = renderFullDepth('Additive', 1, 2 / 3);
 
     expect(getPartialRatios(audio, 25)).toEqual(
-      approximate([1, 2, 3, 4, 6, 8, 12, 16, 24, 32], 0.01)
+      matchCloseValues([1, 2, 3, 4, 6, 8, 12, 16, 24, 32], 0.01)
     );
   });
 });
@@ -163,7 +163,7 @@ describe('Perc', () => {
   });
 
   test('turns from a tone into noise', () => {
-    expect(getPartialRatios(renderFullDepth('Perc', 0, 0))).toEqual(approximate([1], 0.001));
+    expect(getPartialRatios(renderFullDepth('Perc', 0, 0))).toEqual(matchCloseValues([1], 0.001));
     expect(getFlatness(renderFullDepth('Perc', 0.8, 0))).toBeGreaterThan(0.8);
   });
 

@@ -11,7 +11,7 @@ beforeEach(async () => {
   ({ audioUnit, stores, getPatchState } = await openInstance());
 });
 
-function automate(path, value) {
+function automateParameter(path, value) {
   const parameter = getParameter(path);
   audioUnit.advanceFrame({
     events: [{ address: parameter.address, value: toEngineValue(parameter, value) }],
@@ -22,25 +22,25 @@ const takeEventTypes = () => audioUnit.pollChanges().parameterEvents.map(({ type
 
 describe('automation from the host', () => {
   test('changes the patch in the editor', () => {
-    automate('cutoff', 500);
+    automateParameter('cutoff', 500);
 
     expect(getPatchState().patch.cutoff).toBe(500);
   });
 
   test('switches the arpeggiator in the editor', () => {
-    automate('arpeggiator.isEnabled', true);
+    automateParameter('arpeggiator.isEnabled', true);
 
     expect(stores.performance.getState().arpeggiator.isEnabled).toBe(true);
   });
 
   test('adds no undo step', () => {
-    automate('cutoff', 500);
+    automateParameter('cutoff', 500);
 
     expect(getPatchState().canUndo).toBe(false);
   });
 
   test('is not sent back to the host, even when it changes an effect', () => {
-    automate('fx.0.type', 'Delay');
+    automateParameter('fx.0.type', 'Delay');
 
     expect(getPatchState().patch.fx[0].type).toBe('Delay');
     expect(audioUnit.pollChanges()).toEqual({ changeBits: 0, parameterEvents: [] });

@@ -21,7 +21,7 @@ export function waitForLibraryChange(change) {
 }
 
 /** Saves the editor's sound as the Save dialog does, and resolves to the preset. */
-export async function saveSound({ stores }, name) {
+export async function savePreset({ stores }, name) {
   await waitForLibraryChange(stores.presetActions.getState().saveCurrentPatch(name));
   return stores.patch.getState().preset;
 }

@@ -3,7 +3,7 @@ import { FACTORY_PRESETS, INIT_PRESET } from '../../../src/domain/factoryPresets
 import { getParameter } from '../../../src/domain/parameterValue.js';
 import { runStoreAction } from '../../../src/stores/createStores.js';
 import { createTestAudioUnit, createTestExtension } from '../../support/testHost.js';
-import { openEditor, openInstance, saveSound, waitForLibraryChange } from './openEditor.js';
+import { openEditor, openInstance, savePreset, waitForLibraryChange } from './openEditor.js';
 
 jest.useFakeTimers();
 
@@ -133,7 +133,7 @@ test('an editor writes no project state to the shared storage', async () => {
 test('a project whose sound was deleted opens with its name and values, as unsaved', async () => {
   const extension = createTestExtension();
   const editor = await openEditedInstance(extension);
-  const { id, patch } = await saveSound(editor, 'My Pad');
+  const { id, patch } = await savePreset(editor, 'My Pad');
   const stateText = editor.audioUnit.getState();
   await waitForLibraryChange(editor.stores.library.getState().deletePreset(id));
 

@@ -1,7 +1,7 @@
 import { createSimulatedEntitlements } from '../../../dev/simulatedEntitlements.js';
 import { FACTORY_PRESETS } from '../../../src/domain/factoryPresets.js';
 import { createTestExtension } from '../../support/testHost.js';
-import { openInstance, saveSound, waitForLibraryChange } from './openEditor.js';
+import { openInstance, savePreset, waitForLibraryChange } from './openEditor.js';
 
 jest.useFakeTimers();
 
@@ -30,7 +30,7 @@ describe('when two editors each save a sound at once', () => {
     ['Dark', 500],
   ];
 
-  beforeEach(() => Promise.all([saveSound(first, 'Dark'), saveSound(second, 'Bright')]));
+  beforeEach(() => Promise.all([savePreset(first, 'Dark'), savePreset(second, 'Bright')]));
 
   test('both sounds persist', async () => {
     expect(getSavedSounds(await openInstance(extension))).toEqual(EXPECTED_SOUNDS);
@@ -56,14 +56,14 @@ describe('when both editors have one sound loaded', () => {
   let preset;
 
   beforeEach(async () => {
-    preset = await saveSound(first, 'Shared');
+    preset = await savePreset(first, 'Shared');
     second.getPatchState().loadPreset(preset);
   });
 
   test('overwriting it in one leaves the other playing as before, and marks that unsaved', async () => {
     first.getPatchState().setParameter('cutoff', 90);
 
-    await saveSound(first, 'Shared');
+    await savePreset(first, 'Shared');
 
     expect(getCutoff(second)).toBe(500);
     expect(second.getPatchState().isModified).toBe(true);

@@ -1,3 +1,4 @@
+import { matchCloseValues } from '../../support/matchCloseValues.js';
 import {
   createEvent,
   getLeftSpectrum,
@@ -21,10 +22,6 @@ function traceLfo(parameters, options) {
   return (timeSeconds) => (getPitchAt(audio, timeSeconds) - NOTE) / FULL_DEPTH_SEMITONES;
 }
 
-function approximate(values) {
-  return values.map((value) => expect.closeTo(value, 1));
-}
-
 describe('shapes', () => {
   test.each([
     ['Sine', [0.71, 0.71, -0.71, -0.71]],
@@ -35,7 +32,7 @@ describe('shapes', () => {
     const getValue = traceLfo({ lfoShape });
 
     expect([1, 3, 5, 7].map((eighth) => getValue(eighth / 16))).toEqual(
-      approximate(expectedValues)
+      matchCloseValues(expectedValues, 0.05)
     );
   });
 
@@ -45,7 +42,9 @@ describe('shapes', () => {
     const getValue = traceLfo({ lfoShape: 'S&H' });
 
     const earlyValues = CYCLE_STARTS.map((start) => getValue(start + 0.05));
-    expect(CYCLE_STARTS.map((start) => getValue(start + 0.45))).toEqual(approximate(earlyValues));
+    expect(CYCLE_STARTS.map((start) => getValue(start + 0.45))).toEqual(
+      matchCloseValues(earlyValues, 0.05)
+    );
     expect(new Set(earlyValues.map((value) => value.toFixed(2))).size).toBe(CYCLE_STARTS.length);
   });
 
@@ -65,7 +64,9 @@ describe('rate', () => {
 
     const getValue = traceLfo({ tempo: 60 }, { events });
 
-    expect([0.125, 0.625, 1.125, 1.625].map(getValue)).toEqual(approximate([1, 1, 1, 1]));
+    expect([0.125, 0.625, 1.125, 1.625].map(getValue)).toEqual(
+      matchCloseValues([1, 1, 1, 1], 0.05)
+    );
   });
 
   test.each([

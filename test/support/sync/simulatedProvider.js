@@ -16,7 +16,7 @@ export function createSimulatedProvider(random) {
     }
   }
 
-  function download(replica, fileName, canStall) {
+  function downloadFile(replica, fileName, canStall) {
     const { transferredTexts, arrivingNames } = statesByReplica.get(replica);
     const text = serverTexts.get(fileName);
     arrivingNames.delete(fileName);
@@ -54,13 +54,13 @@ export function createSimulatedProvider(random) {
       return false;
     }
     if (arrivingNames.has(fileName) || localText === transferredText) {
-      download(replica, fileName, canStall);
+      downloadFile(replica, fileName, canStall);
     } else if (serverText === transferredText) {
       setText(serverTexts, fileName, localText);
       setText(transferredTexts, fileName, localText);
     } else {
       resolveConflict(fileName, localText);
-      download(replica, fileName, canStall);
+      downloadFile(replica, fileName, canStall);
     }
     return true;
   }

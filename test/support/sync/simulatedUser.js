@@ -1,5 +1,6 @@
 import { createPatch } from '../../../src/domain/patch.js';
 import { getChangedRecords, getRecords, indexById } from '../../../src/domain/presetLibrary.js';
+import { selectLibrary } from '../../../src/stores/libraryStore.js';
 
 // Few names, so that they collide. The longest leaves no room for a suffix.
 const NAMES = [
@@ -11,11 +12,6 @@ const NAMES = [
   'A name of exactly forty code points 1234',
 ];
 const ACTION_NAMES = ['save', 'edit', 'edit', 'edit', 'rename', 'delete', 'import'];
-
-function getLibrary(store) {
-  const { userPresets, tombstones } = store.getState();
-  return { presets: userPresets, tombstones };
-}
 
 /**
  * Makes random changes to library stores. `history` lists each as `{ record, parent, isStored }`,
@@ -48,10 +44,12 @@ export function createSimulatedUser(random) {
   }
 
   async function changeLibrary(store) {
-    const previousLibrary = getLibrary(store);
+    const previousLibrary = selectLibrary(store.getState());
     const completion = startAction(store.getState());
     // A change reaches the state at once, before it is stored.
-    const changedRecords = getRecords(getChangedRecords(previousLibrary, getLibrary(store)));
+    const changedRecords = getRecords(
+      getChangedRecords(previousLibrary, selectLibrary(store.getState()))
+    );
     const parents = indexById(getRecords(previousLibrary));
     const { isStored } = await completion;
     changedRecords.forEach((record) =>

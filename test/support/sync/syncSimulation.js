@@ -8,18 +8,18 @@ import { runStoreAction } from '../../../src/stores/createStores.js';
 import { PARTIAL_FILE_TIMEOUT_MS } from '../../../src/stores/recordDirectory.js';
 import { createSeededRandom } from '../seededRandom.js';
 import { addDirectoryFaults } from './faultyDirectory.js';
-import { launchPlugInLibrary } from './launchPlugInLibrary.js';
+import { launchPluginLibrary } from './launchPluginLibrary.js';
 import { createSimulatedProvider } from './simulatedProvider.js';
 import { createSimulatedUser } from './simulatedUser.js';
 
 const DEVICE_COUNT = 3;
 const STEP_COUNT = 60;
-const MAX_SETTLING_ROUND_COUNT = 12;
+const MAX_CONVERGENCE_ROUND_COUNT = 12;
 const START_TIME_MS = Date.UTC(2027, 0, 10);
 const CLOCK_SKEWS_MS = [0, 0, 5000, -5000, 3600000, -86400000];
 const FAULT_PROBABILITIES = [0, 0.03, 0.1];
 
-function createWorld(seed) {
+function createSimulation(seed) {
   const random = createSeededRandom(seed);
   const createHexDigits = (count) =>
     Array.from({ length: count }, () => random.getInteger(16).toString(16)).join('');
@@ -35,10 +35,10 @@ function createWorld(seed) {
 }
 
 /** A device runs the app and the plug-in, which share its App Group directory. */
-async function createDevice(world) {
-  const { random, faults, provider, user, createId } = world;
+async function createDevice(simulation) {
+  const { random, faults, provider, user, createId } = simulation;
   const skewMs = random.pickItem(CLOCK_SKEWS_MS);
-  const getCurrentTime = () => world.timeMs + skewMs;
+  const getCurrentTime = () => simulation.timeMs + skewMs;
   const cloudDirectory = createMemoryDirectory({ getCurrentTime });
   const sharedDirectory = createMemoryDirectory({ uri: 'memory://app-group', getCurrentTime });
   const syncDirectory = createMemorySyncDirectory({ cloudDirectory, sharedDirectory });
@@ -47,12 +47,12 @@ async function createDevice(world) {
 
   const device = {
     changeInApp: () => user.changeLibrary(device.stores.library),
-    changeInPlugIn: () => user.changeLibrary(device.plugInLibrary),
+    changeInPlugin: () => user.changeLibrary(device.pluginLibrary),
     transferFiles: () => provider.transferSomeFiles(cloudDirectory),
     waitUntilIdle: () => device.stores.sync.getState().waitUntilIdle(),
 
     async bringToForeground() {
-      await device.plugInLibrary.getState().handleForeground();
+      await device.pluginLibrary.getState().handleForeground();
       await runStoreAction(device.stores, 'handleForeground');
       await device.waitUntilIdle();
     },
@@ -60,19 +60,19 @@ async function createDevice(world) {
     async relaunchApp() {
       await runStoreAction(device.stores, 'flush');
       await runStoreAction(device.stores, 'dispose');
-      world.allowsInterleaving = false;
+      simulation.allowsInterleaving = false;
       device.stores = await launchSyncDevice(appServices);
     },
 
-    async relaunchPlugIn() {
-      device.plugInLibrary?.getState().dispose();
-      device.plugInLibrary = await launchPlugInLibrary(plugInServices);
+    async relaunchPlugin() {
+      device.pluginLibrary?.getState().dispose();
+      device.pluginLibrary = await launchPluginLibrary(pluginServices);
     },
   };
 
   async function interleaveAction() {
-    if (world.allowsInterleaving && random.hasOccurred(0.03)) {
-      await random.pickItem([device.changeInApp, device.changeInPlugIn, device.transferFiles])();
+    if (simulation.allowsInterleaving && random.hasOccurred(0.03)) {
+      await random.pickItem([device.changeInApp, device.changeInPlugin, device.transferFiles])();
     }
   }
 
@@ -85,78 +85,78 @@ async function createDevice(world) {
       onPause: interleaveAction,
     }),
   };
-  const plugInServices = {
+  const pluginServices = {
     createId,
     getCurrentTime,
     syncDirectory: addDirectoryFaults(syncDirectory, faultOptions),
   };
   device.stores = await launchSyncDevice(appServices);
-  await device.relaunchPlugIn();
+  await device.relaunchPlugin();
   await device.stores.sync.getState().chooseDirectory();
   return device;
 }
 
-async function runRandomStep(world, device) {
-  const { changeInApp, changeInPlugIn, transferFiles, bringToForeground, relaunchApp } = device;
-  const action = world.random.pickItem([
-    ...[changeInApp, changeInApp, changeInApp, changeInPlugIn],
+async function runRandomStep(simulation, device) {
+  const { changeInApp, changeInPlugin, transferFiles, bringToForeground, relaunchApp } = device;
+  const action = simulation.random.pickItem([
+    ...[changeInApp, changeInApp, changeInApp, changeInPlugin],
     ...[transferFiles, transferFiles, transferFiles, transferFiles],
     ...[bringToForeground, bringToForeground, relaunchApp],
   ]);
-  world.timeMs += world.random.pickItem([0, 1, 1500, 10000]);
-  world.allowsInterleaving = true;
+  simulation.timeMs += simulation.random.pickItem([0, 1, 1500, 10000]);
+  simulation.allowsInterleaving = true;
   await action();
   await device.waitUntilIdle();
-  world.allowsInterleaving = false;
+  simulation.allowsInterleaving = false;
 }
 
 /** Resolves to whether a round of sync on every device, with no faults, finally wrote nothing. */
-async function settleDevices(world, devices) {
-  world.faults.probability = 0;
-  let quietRoundCount = 0;
-  // The first quiet round may only have noticed a partial file, which times out in the second.
-  for (let round = 0; round < MAX_SETTLING_ROUND_COUNT && quietRoundCount < 2; round += 1) {
-    const previousChangeCount = world.faults.changeCount;
-    world.timeMs += PARTIAL_FILE_TIMEOUT_MS;
-    world.provider.transferAllFiles();
+async function syncUntilConverged(simulation, devices) {
+  simulation.faults.probability = 0;
+  let idleRoundCount = 0;
+  // The first idle round may only have noticed a partial file, which times out in the second.
+  for (let round = 0; round < MAX_CONVERGENCE_ROUND_COUNT && idleRoundCount < 2; round += 1) {
+    const previousChangeCount = simulation.faults.changeCount;
+    simulation.timeMs += PARTIAL_FILE_TIMEOUT_MS;
+    simulation.provider.transferAllFiles();
     for (const device of devices) {
       await device.bringToForeground();
     }
-    quietRoundCount = world.faults.changeCount === previousChangeCount ? quietRoundCount + 1 : 0;
+    idleRoundCount = simulation.faults.changeCount === previousChangeCount ? idleRoundCount + 1 : 0;
   }
-  return quietRoundCount === 2;
+  return idleRoundCount === 2;
 }
 
 /**
- * Runs three devices through random changes, transfers and faults, then lets them settle. Resolves
+ * Runs three devices through random changes, transfers and faults, then syncs until they converge. Resolves
  * to the user's `history` and the final presets of each app and plug-in as `libraries`. It needs
  * fake timers, so that no retry starts on its own.
  */
 export async function simulateSync(seed) {
-  const world = createWorld(seed);
+  const simulation = createSimulation(seed);
   const devices = [];
   while (devices.length < DEVICE_COUNT) {
-    devices.push(await createDevice(world));
+    devices.push(await createDevice(simulation));
   }
 
-  world.faults.probability = world.random.pickItem(FAULT_PROBABILITIES);
+  simulation.faults.probability = simulation.random.pickItem(FAULT_PROBABILITIES);
   for (let step = 0; step < STEP_COUNT; step += 1) {
-    await runRandomStep(world, world.random.pickItem(devices));
+    await runRandomStep(simulation, simulation.random.pickItem(devices));
   }
-  const isQuiet = await settleDevices(world, devices);
+  const hasConverged = await syncUntilConverged(simulation, devices);
 
   const libraries = [];
   for (const device of devices) {
-    await device.relaunchPlugIn();
+    await device.relaunchPlugin();
     libraries.push(device.stores.library.getState().userPresets);
-    libraries.push(device.plugInLibrary.getState().userPresets);
+    libraries.push(device.pluginLibrary.getState().userPresets);
     await runStoreAction(device.stores, 'dispose');
   }
   return {
     seed,
-    isQuiet,
+    hasConverged,
     libraries,
-    history: world.user.history,
-    providerConflictCount: world.provider.getConflictCount(),
+    history: simulation.user.history,
+    providerConflictCount: simulation.provider.getConflictCount(),
   };
 }

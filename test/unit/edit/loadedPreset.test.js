@@ -21,7 +21,7 @@ function syncCutoff({ library, preset }, cutoff) {
   return library.applySyncChanges({ presets: [syncedPreset] });
 }
 
-async function relaunch({ stores, services }) {
+async function relaunchStores({ stores, services }) {
   await stores.patch.getState().flush();
   return launchStores({ storage: services.storage });
 }
@@ -90,7 +90,7 @@ describe('a launch', () => {
     const context = await launchWithInit();
     context.getState().setParameter('cutoff', 800);
 
-    const { getState, engine } = await relaunch(context);
+    const { getState, engine } = await relaunchStores(context);
 
     expect(getState()).toMatchObject({ preset: INIT_PRESET, isModified: true });
     expect(engine.loadPatch).toHaveBeenLastCalledWith({ ...INIT_PRESET.patch, cutoff: 800 });
@@ -101,7 +101,7 @@ describe('a launch', () => {
     context.getState().setParameter('cutoff', 800);
     context.getState().toggleCompare();
 
-    const { getState } = await relaunch(context);
+    const { getState } = await relaunchStores(context);
 
     expect(getState()).toMatchObject({ patch: { cutoff: 800 }, isComparing: false });
   });
@@ -109,7 +109,7 @@ describe('a launch', () => {
   test('restores a user preset', async () => {
     const context = await launchWithUserPreset();
 
-    const { getState } = await relaunch(context);
+    const { getState } = await relaunchStores(context);
 
     expect(getState()).toMatchObject({ preset: context.preset, isModified: false });
   });
@@ -119,7 +119,7 @@ describe('a launch', () => {
     await context.getState().dispose();
     await syncCutoff(context, 300);
 
-    const { getState } = await relaunch(context);
+    const { getState } = await relaunchStores(context);
 
     expect(getState()).toMatchObject({ patch: { cutoff: 300 }, isModified: false });
   });
@@ -128,7 +128,7 @@ describe('a launch', () => {
     const context = await launchWithUserPreset();
     await context.library.deletePreset(context.preset.id);
 
-    const { getState } = await relaunch(context);
+    const { getState } = await relaunchStores(context);
 
     expect(getState()).toMatchObject({ preset: { name: 'My Pad' }, isModified: true });
   });
@@ -152,7 +152,7 @@ describe('after a launch that could not read the unsaved edit', () => {
     const context = await launchWithInit();
     context.getState().setParameter('cutoff', 800);
     context.services.storage.failReads('currentPatch');
-    const nextContext = await relaunch(context);
+    const nextContext = await relaunchStores(context);
     context.services.storage.restore();
     return nextContext;
   }

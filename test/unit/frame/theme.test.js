@@ -2,7 +2,7 @@ import { getTheme, KEY_COLORS, THEME_NAMES, THEMES } from '../../../src/constant
 
 const MIN_TEXT_CONTRAST = 4.5;
 const TEXT_TOKENS = ['text', 'muted', 'accent', 'signal', 'modulation', 'danger'];
-const GROUND_TOKENS = ['background', 'surface', 'raised', 'display', 'selected'];
+const BACKGROUND_TOKENS = ['background', 'surface', 'raised', 'display', 'selected'];
 
 /** WCAG 2 relative luminance of a `#RRGGBB` colour. */
 function getLuminance(color) {
@@ -18,15 +18,15 @@ function getContrast(firstColor, secondColor) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-test.each(THEME_NAMES)('every text colour of %s is legible on every ground', (themeName) => {
+test.each(THEME_NAMES)('every text colour of %s is legible on every background', (themeName) => {
   const { colors } = THEMES[themeName];
   const pairs = [
-    ...TEXT_TOKENS.flatMap((text) => GROUND_TOKENS.map((ground) => [text, ground])),
+    ...TEXT_TOKENS.flatMap((text) => BACKGROUND_TOKENS.map((background) => [text, background])),
     ['onAccent', 'accent'],
   ];
 
   const illegiblePairs = pairs.filter(
-    ([text, ground]) => getContrast(colors[text], colors[ground]) < MIN_TEXT_CONTRAST
+    ([text, background]) => getContrast(colors[text], colors[background]) < MIN_TEXT_CONTRAST
   );
 
   expect(illegiblePairs).toEqual([]);

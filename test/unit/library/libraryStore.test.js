@@ -197,12 +197,12 @@ describe('with a repository that another editor also writes to', () => {
     const presetsById = new Map();
     const listeners = new Set();
     return {
-      load: async () => ({
+      loadLibrary: async () => ({
         library: { presets: [...presetsById.values()], tombstones: [] },
         isComplete: true,
         invalidCount: 0,
       }),
-      async store(_, changes) {
+      async storeLibrary(_, changes) {
         changes.presets.forEach((preset) => presetsById.set(preset.id, preset));
         listeners.forEach((listener) => listener());
         return true;

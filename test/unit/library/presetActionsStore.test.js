@@ -54,12 +54,12 @@ describe('saving', () => {
 
 describe('when a repository fails without a notice of its own', () => {
   const presetRepository = {
-    load: async () => ({
+    loadLibrary: async () => ({
       library: { presets: [PAD], tombstones: [] },
       isComplete: true,
       invalidCount: 0,
     }),
-    store: async () => false,
+    storeLibrary: async () => false,
   };
 
   test.each([

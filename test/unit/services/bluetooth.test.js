@@ -1,5 +1,5 @@
-import { createEmitter } from '../../../dev/emitter.js';
 import { CONNECT_TIMEOUT_MS, createBluetooth } from '../../../src/services/bluetooth.js';
+import { createEmitter } from '../../../src/services/emitter.js';
 import { createDeclaredModules } from '../../support/native/declaredModules.js';
 
 function setUpBluetooth() {

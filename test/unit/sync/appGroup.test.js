@@ -2,51 +2,51 @@ import { createMemoryDirectory } from '../../../dev/memorySyncDirectory.js';
 import { createPatch } from '../../../src/domain/patch.js';
 import { runStoreAction } from '../../../src/stores/createStores.js';
 import { getNames } from '../../support/presetBuilders.js';
-import { launchPlugInLibrary } from '../../support/sync/launchPlugInLibrary.js';
+import { launchPluginLibrary } from '../../support/sync/launchPluginLibrary.js';
 import { launchDevice } from '../../support/sync/testDevices.js';
 
 beforeEach(() => jest.useFakeTimers());
 
 /** Returns an app and its plug-in, which have both received "Pad" from `otherDevice`. */
-async function launchAppAndPlugIn() {
+async function launchAppAndPlugin() {
   const cloudDirectory = createMemoryDirectory();
   const sharedDirectory = createMemoryDirectory({ uri: 'memory://app-group' });
   const otherDevice = await launchDevice({ cloudDirectory });
   await otherDevice.savePreset('Pad');
   const app = await launchDevice({ cloudDirectory, sharedDirectory });
-  const plugIn = await launchPlugInLibrary(app.services);
+  const plugin = await launchPluginLibrary(app.services);
   const getMenuTitles = () => sharedDirectory.userMenuText.match(/(?<=^title ).*/gm);
-  return { app, plugIn, otherDevice, getMenuTitles };
+  return { app, plugin, otherDevice, getMenuTitles };
 }
 
-function savePreset(plugIn, name, cutoff = 1000) {
-  return plugIn.getState().savePreset(name, createPatch({ cutoff }));
+function savePreset(plugin, name, cutoff = 1000) {
+  return plugin.getState().savePreset(name, createPatch({ cutoff }));
 }
 
 test('a sound from another device reaches an open plug-in', async () => {
-  const { app, plugIn, otherDevice } = await launchAppAndPlugIn();
+  const { app, plugin, otherDevice } = await launchAppAndPlugin();
 
   await otherDevice.savePreset('Bell');
   await app.bringToForeground();
-  await plugIn.getState().flush();
+  await plugin.getState().flush();
 
-  expect(getNames(plugIn.getState().userPresets)).toEqual(['Bell', 'Pad']);
+  expect(getNames(plugin.getState().userPresets)).toEqual(['Bell', 'Pad']);
 });
 
 test('a plug-in that missed a notification catches up when its editor is shown', async () => {
-  const { app, plugIn } = await launchAppAndPlugIn();
+  const { app, plugin } = await launchAppAndPlugin();
   const { syncDirectory } = app.services;
   jest.spyOn(syncDirectory, 'notifySharedDirectoryChanged').mockReturnValue();
   await app.savePreset('Bell');
 
-  await plugIn.getState().handleForeground();
+  await plugin.getState().handleForeground();
 
-  expect(getNames(plugIn.getState().userPresets)).toEqual(['Bell', 'Pad']);
+  expect(getNames(plugin.getState().userPresets)).toEqual(['Bell', 'Pad']);
 });
 
 test('a deletion in the plug-in reaches another device', async () => {
-  const { app, plugIn, otherDevice } = await launchAppAndPlugIn();
-  const { userPresets, deletePreset } = plugIn.getState();
+  const { app, plugin, otherDevice } = await launchAppAndPlugin();
+  const { userPresets, deletePreset } = plugin.getState();
 
   await app.waitForSync(deletePreset(userPresets[0].id));
   await otherDevice.bringToForeground();
@@ -55,7 +55,7 @@ test('a deletion in the plug-in reaches another device', async () => {
 });
 
 test("a failed write sends no notification, which would restart the app's own run", async () => {
-  const { app } = await launchAppAndPlugIn();
+  const { app } = await launchAppAndPlugin();
   const { syncDirectory } = app.services;
   jest.spyOn(syncDirectory, 'createFile').mockRejectedValue(new Error('disk full'));
   const notify = jest.spyOn(syncDirectory, 'notifySharedDirectoryChanged').mockReturnValue();
@@ -67,24 +67,24 @@ test("a failed write sends no notification, which would restart the app's own ru
 
 describe('two plug-in editors', () => {
   test('keep the sounds that they save at the same time', async () => {
-    const { app, plugIn } = await launchAppAndPlugIn();
-    const secondPlugIn = await launchPlugInLibrary(app.services);
+    const { app, plugin } = await launchAppAndPlugin();
+    const secondPlugin = await launchPluginLibrary(app.services);
 
     await app.waitForSync(
-      Promise.all([savePreset(plugIn, 'Bell'), savePreset(secondPlugIn, 'Lead')])
+      Promise.all([savePreset(plugin, 'Bell'), savePreset(secondPlugin, 'Lead')])
     );
 
     expect(getNames(app.getPresets())).toEqual(['Bell', 'Lead', 'Pad']);
   });
 
   test('keep both edits of one sound if the second missed the first', async () => {
-    const { app, plugIn } = await launchAppAndPlugIn();
-    const unsubscribedPlugIn = await launchPlugInLibrary(app.services);
-    unsubscribedPlugIn.getState().dispose();
+    const { app, plugin } = await launchAppAndPlugin();
+    const unsubscribedPlugin = await launchPluginLibrary(app.services);
+    unsubscribedPlugin.getState().dispose();
 
-    await app.waitForSync(savePreset(plugIn, 'Pad', 2000));
+    await app.waitForSync(savePreset(plugin, 'Pad', 2000));
     jest.advanceTimersByTime(10);
-    await app.waitForSync(savePreset(unsubscribedPlugIn, 'Pad', 3000));
+    await app.waitForSync(savePreset(unsubscribedPlugin, 'Pad', 3000));
 
     expect(app.getCutoffsByName()).toEqual({ Pad: 3000, 'Pad (conflict)': 2000 });
   });
@@ -92,7 +92,7 @@ describe('two plug-in editors', () => {
 
 describe("the hosts' user menu", () => {
   test('lists a sound that is saved in the app', async () => {
-    const { app, getMenuTitles } = await launchAppAndPlugIn();
+    const { app, getMenuTitles } = await launchAppAndPlugin();
 
     await app.savePreset('My Pad');
 
@@ -100,16 +100,16 @@ describe("the hosts' user menu", () => {
   });
 
   test('lists a sound that is saved in the plug-in while the app is closed', async () => {
-    const { app, plugIn, getMenuTitles } = await launchAppAndPlugIn();
+    const { app, plugin, getMenuTitles } = await launchAppAndPlugin();
     await runStoreAction(app.stores, 'dispose');
 
-    await savePreset(plugIn, 'Bell');
+    await savePreset(plugin, 'Bell');
 
     expect(getMenuTitles()).toEqual(['User: Bell', 'User: Pad']);
   });
 
   test('is not written again while nothing changes', async () => {
-    const { app } = await launchAppAndPlugIn();
+    const { app } = await launchAppAndPlugin();
     const writeUserMenu = jest.spyOn(app.services.syncDirectory, 'writeUserMenu');
 
     await app.bringToForeground();

@@ -68,7 +68,7 @@ describe('three devices with plug-ins, skewed clocks and an unreliable cloud dri
   });
 
   test('stop writing once the changes and faults stop', () => {
-    expect(findFailingSeeds(({ isQuiet }) => isQuiet)).toEqual([]);
+    expect(findFailingSeeds(({ hasConverged }) => hasConverged)).toEqual([]);
   });
 
   test('end with equal libraries in every app and plug-in', () => {
@@ -97,12 +97,12 @@ describe('three devices with plug-ins, skewed clocks and an unreliable cloud dri
   });
 
   test('bring back no deleted sound without a later edit', () => {
-    const areDeletedSoundsGone = ({ history, libraries: [presets] }) =>
+    const areDeletedPresetsAbsent = ({ history, libraries: [presets] }) =>
       getLatestChanges(history)
         .filter((records) => records.some(isTombstone))
         .every(([{ id }]) => !presets.some((preset) => preset.id === id));
 
-    expect(findFailingSeeds(areDeletedSoundsGone)).toEqual([]);
+    expect(findFailingSeeds(areDeletedPresetsAbsent)).toEqual([]);
   });
 
   test('keep each losing edit as one copy, unless the user changed that copy', () => {

@@ -118,10 +118,10 @@ describe('conflicts', () => {
   });
 
   test('picks the same winner on both devices when two edits share a timestamp', () => {
-    const rival = buildEdit(2, { patch: { cutoff: 5000 } });
+    const concurrentEdit = buildEdit(2, { patch: { cutoff: 5000 } });
 
-    const firstPlan = planRun({ local: [EARLIER_EDIT], remote: [rival] });
-    const secondPlan = planRun({ local: [rival], remote: [EARLIER_EDIT] });
+    const firstPlan = planRun({ local: [EARLIER_EDIT], remote: [concurrentEdit] });
+    const secondPlan = planRun({ local: [concurrentEdit], remote: [EARLIER_EDIT] });
 
     expect(firstPlan.conflictCopies).toHaveLength(1);
     expect(secondPlan.conflictCopies).toEqual(firstPlan.conflictCopies);

@@ -1,3 +1,4 @@
+/** `subscribe(listener)` returns the unsubscribe function. */
 export function createEmitter() {
   const listeners = new Set();
 

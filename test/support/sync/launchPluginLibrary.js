@@ -3,7 +3,7 @@ import { createLibraryStore } from '../../../src/stores/libraryStore.js';
 import { createNoticeStore } from '../../../src/stores/noticeStore.js';
 
 /** Resolves to a library store that, like the plug-in's, lives in the App Group directory. */
-export async function launchPlugInLibrary(services) {
+export async function launchPluginLibrary(services) {
   const presetRepository = createDirectoryPresetRepository(services);
   const library = createLibraryStore(
     { ...services, presetRepository },
