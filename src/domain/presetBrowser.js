@@ -2,13 +2,14 @@
 import { PRESET_GROUPS } from '../constants/presets/index.js';
 import { memoizeByObject } from './memoizeByObject.js';
 import { getProgramPresets } from './presetLibrary.js';
+import { splitIntoChunks } from './splitIntoChunks.js';
 
 export const ALL_CATEGORY = 'All';
 export const FAVORITES_CATEGORY = 'Favourites';
 
 export const EMPTY_USER_GROUP_TEXT = 'No saved sounds yet — tap Save';
 
-const GROUP_ORDER = ['User', 'Init', ...PRESET_GROUPS];
+const GROUP_ORDER = ['User', ...PRESET_GROUPS, 'Init'];
 const LATIN_DIACRITICS = /[\u0300-\u036f]/g;
 
 function toSearchText(text) {
@@ -23,7 +24,7 @@ const getSearchText = memoizeByObject(({ name, thaiName, group, description, pat
  * Returns the presets in which every word of `query` occurs in the name, Thai name, group, model or
  * description, regardless of case and Latin accents.
  */
-export function searchPresets(presets, query) {
+function searchPresets(presets, query) {
   const words = toSearchText(query).split(/\s+/).filter(Boolean);
   return words.length === 0
     ? presets
@@ -46,9 +47,9 @@ export function getPresetsByCategory(userPresets, favoritePresetIds, query) {
 }
 
 function splitIntoRows(presets, columnCount) {
-  return Array.from({ length: Math.ceil(presets.length / columnCount) }, (_, rowIndex) => ({
+  return splitIntoChunks(presets, columnCount).map((chunk) => ({
     type: 'presets',
-    presets: presets.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+    presets: chunk,
   }));
 }
 

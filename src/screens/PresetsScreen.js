@@ -14,20 +14,27 @@ import { ALL_CATEGORY, getPresetsByCategory } from '../domain/presetBrowser.js';
 import { useAppStore } from '../hooks/useAppStore.js';
 import { useLayout } from '../hooks/useLayout.js';
 
-const SIDEBAR_WIDTH = 240;
 const MIN_COLUMN_WIDTH = 300;
 const MIN_TABLET_COLUMN_WIDTH = 380;
 const MAX_COLUMN_COUNT = 3;
 
-function getColumnCount({ width, isTablet }) {
+/** In landscape one column of categories would not fit above the keyboard. */
+function getSidebar({ width, height }) {
+  return width > height ? { width: 324, columnCount: 2 } : { width: 240, columnCount: 1 };
+}
+
+function getColumnCount(layout) {
+  const { width, isTablet } = layout;
   const fittingCount = isTablet
-    ? (width - SIDEBAR_WIDTH) / MIN_TABLET_COLUMN_WIDTH
+    ? (width - getSidebar(layout).width) / MIN_TABLET_COLUMN_WIDTH
     : width / MIN_COLUMN_WIDTH;
   return clampNumber(Math.floor(fittingCount), 1, MAX_COLUMN_COUNT);
 }
 
 export default function PresetsScreen() {
-  const { width, isWide, isTablet, gap } = useLayout();
+  const layout = useLayout();
+  const { isWide, isTablet, gap } = layout;
+  const sidebar = getSidebar(layout);
   const isFocused = useIsFocused();
   const userPresets = useAppStore('library', (state) => state.userPresets);
   const favoritePresetIds = useAppStore('settings', (state) => state.favoritePresetIds);
@@ -52,7 +59,7 @@ export default function PresetsScreen() {
     <View style={[styles.fill, { gap }]}>
       <ScreenHeader title="Presets" actions={<PresetToolbar />} />
       <View style={[styles.fill, isTablet && styles.row, { gap }]}>
-        <View style={[isTablet ? styles.sidebar : isWide && styles.row, { gap }]}>
+        <View style={[isTablet ? { width: sidebar.width } : isWide && styles.row, { gap }]}>
           <PresetSearchField
             text={searchText}
             onChangeText={changeSearchText}
@@ -61,6 +68,7 @@ export default function PresetsScreen() {
           <CategoryPicker
             presetsByCategory={presetsByCategory}
             selectedCategory={category}
+            sidebarColumnCount={sidebar.columnCount}
             onSelect={setCategory}
           />
         </View>
@@ -80,7 +88,7 @@ export default function PresetsScreen() {
               presetsByCategory={presetsByCategory}
               category={category}
               query={query}
-              columnCount={getColumnCount({ width, isTablet })}
+              columnCount={getColumnCount(layout)}
               isVisible={isFocused}
             />
           )}
@@ -93,7 +101,6 @@ export default function PresetsScreen() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  sidebar: { width: SIDEBAR_WIDTH },
   inlineSearch: { width: 216 },
   listCard: { flex: 1, overflow: 'hidden' },
 });

@@ -6,8 +6,8 @@ import { useTheme } from '../../hooks/useTheme.js';
 import AppText from '../ui/AppText.js';
 import Touchable from '../ui/Touchable.js';
 
-/** A category with its preset count, as a filled chip or as a sidebar row. */
-function CategoryButton({ category, presetCount, isSelected, isChip = false, onSelect }) {
+/** A category with its preset count, as a chip or as a sidebar row of `rowWidth`. */
+function CategoryButton({ category, presetCount, isSelected, isChip = false, rowWidth, onSelect }) {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -18,11 +18,18 @@ function CategoryButton({ category, presetCount, isSelected, isChip = false, onS
       {...(!isChip && { hitSlop: 0 })}
       style={[
         styles.button,
-        isChip ? [styles.chip, { backgroundColor: colors.raised }] : styles.sidebarRow,
-        isSelected && { backgroundColor: colors.selected },
+        isChip
+          ? styles.chip
+          : [styles.sidebarRow, { width: rowWidth, borderColor: colors.surface }],
+        { backgroundColor: isSelected ? colors.selected : colors.raised },
       ]}
     >
-      <AppText variant="button" tone={isSelected ? 'accent' : 'text'} numberOfLines={1}>
+      <AppText
+        variant="button"
+        tone={isSelected ? 'accent' : 'text'}
+        numberOfLines={1}
+        style={styles.name}
+      >
         {category}
       </AppText>
       <AppText variant="value" tone={isSelected ? 'accent' : 'muted'}>
@@ -43,6 +50,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 6,
   },
+  name: { flexShrink: 1 },
   chip: { height: CONTROL_HEIGHT },
-  sidebarRow: { height: MIN_TOUCH_SIZE },
+  // The border, in the sidebar's colour, separates rows whose touch targets adjoin.
+  sidebarRow: { minHeight: MIN_TOUCH_SIZE, borderWidth: 3, borderRadius: RADII.control + 3 },
 });

@@ -8,7 +8,7 @@ import Card from '../ui/Card.js';
 import CategoryButton from './CategoryButton.js';
 
 /** A row of chips above the list or, on a tablet, a sidebar beside it. */
-function CategoryPicker({ presetsByCategory, selectedCategory, onSelect }) {
+function CategoryPicker({ presetsByCategory, selectedCategory, sidebarColumnCount, onSelect }) {
   const { isTablet } = useLayout();
   const scrollViewRef = useRef(null);
 
@@ -37,6 +37,7 @@ function CategoryPicker({ presetsByCategory, selectedCategory, onSelect }) {
           presetCount={presets.length}
           isSelected={category === selectedCategory}
           isChip={!isTablet}
+          rowWidth={`${100 / sidebarColumnCount}%`}
           onSelect={onSelect}
         />
       ))}
@@ -49,7 +50,13 @@ export default memo(CategoryPicker);
 
 const styles = StyleSheet.create({
   sidebar: { flex: 1, overflow: 'hidden' },
-  sidebarContent: { padding: SPACING.xs },
+  sidebarContent: {
+    padding: SPACING.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexGrow: 1,
+    alignContent: 'stretch',
+  },
   // The padding keeps each chip's extended touch target inside the scroll view.
   chips: { flexGrow: 0, marginVertical: -SPACING.xs },
   chipsContent: { paddingVertical: SPACING.xs, alignItems: 'center', gap: SPACING.sm },

@@ -1,13 +1,15 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Star from 'lucide-react-native/icons/star';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { FONTS, MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme.js';
 import { getPresetSubtitle } from '../../domain/presetBrowser.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { useStores } from '../../hooks/useStores.js';
 import { useTheme } from '../../hooks/useTheme.js';
+import ModelGlyph from '../edit/ModelGlyph.js';
 import AppText from '../ui/AppText.js';
 import Touchable from '../ui/Touchable.js';
 
@@ -19,6 +21,7 @@ const FavoriteIcon = memo(Star);
 
 function PresetCell({ preset, width }) {
   const { colors } = useTheme();
+  const { isTablet } = useLayout();
   const stores = useStores();
   const playTick = useHaptics();
   const { id, name, thaiName, isFactory } = preset;
@@ -28,6 +31,8 @@ function PresetCell({ preset, width }) {
   const subtitle = getPresetSubtitle(preset);
 
   function loadPreset() {
+    // After a search the software keyboard would cover the keys that audition the preset.
+    Keyboard.dismiss();
     playTick();
     stores.patch.getState().loadPreset(preset);
   }
@@ -48,23 +53,31 @@ function PresetCell({ preset, width }) {
           onPress={loadPreset}
           style={styles.loadButton}
         >
-          <View style={styles.titleRow}>
-            <AppText
-              variant="bodyStrong"
-              tone={isLoaded ? 'accent' : 'text'}
-              numberOfLines={1}
-              style={styles.title}
-            >
-              {name}
-              {thaiName && (
-                <AppText tone="muted" style={styles.thaiName}>{`  ${thaiName}`}</AppText>
-              )}
+          {isTablet && (
+            <ModelGlyph
+              modelName={preset.patch.model}
+              color={isLoaded ? colors.accent : colors.signal}
+            />
+          )}
+          <View style={styles.main}>
+            <View style={styles.titleRow}>
+              <AppText
+                variant="bodyStrong"
+                tone={isLoaded ? 'accent' : 'text'}
+                numberOfLines={1}
+                style={styles.title}
+              >
+                {name}
+                {thaiName && (
+                  <AppText tone="muted" style={styles.thaiName}>{`  ${thaiName}`}</AppText>
+                )}
+              </AppText>
+              {isModified && <View style={[styles.dot, { backgroundColor: colors.accent }]} />}
+            </View>
+            <AppText variant="caption" numberOfLines={1}>
+              {subtitle}
             </AppText>
-            {isModified && <View style={[styles.dot, { backgroundColor: colors.accent }]} />}
           </View>
-          <AppText variant="caption" numberOfLines={1}>
-            {subtitle}
-          </AppText>
         </Touchable>
       </View>
       {!isFactory && (
@@ -100,7 +113,13 @@ export default memo(PresetCell);
 const styles = StyleSheet.create({
   cell: { borderRadius: RADII.control, flexDirection: 'row' },
   main: { flex: 1 },
-  loadButton: { flex: 1, paddingLeft: SPACING.md, justifyContent: 'center' },
+  loadButton: {
+    flex: 1,
+    paddingLeft: SPACING.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexShrink: 1 },
   thaiName: { top: 0, fontFamily: FONTS.regular, fontSize: 14 },
