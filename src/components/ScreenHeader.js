@@ -12,7 +12,12 @@ export default function ScreenHeader({ title, actions }) {
     <View style={styles.header}>
       <View style={styles.leading}>
         {title ? (
-          <AppText variant="title" accessibilityRole="header" numberOfLines={1}>
+          <AppText
+            variant="title"
+            accessibilityRole="header"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1}
+          >
             {title}
           </AppText>
         ) : (

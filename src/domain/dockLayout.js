@@ -3,8 +3,9 @@ import { EDGE_MARGIN_RATIO } from './keyGeometry.js';
 import { clampNumber } from './parameterValue.js';
 
 const MIN_WHITE_KEY_WIDTH = 28;
-const PHONE_STRIP_WIDTH = 34;
-const STRIP_GAP = 6;
+export const STRIP_GAP = 6;
+// A strip's touch target includes half of the gap on each side.
+const PHONE_STRIP_WIDTH = MIN_TOUCH_SIZE - STRIP_GAP;
 
 // The height that the header, tabs and fixed controls take from Play's display and keys.
 const PORTRAIT_CONTROLS_HEIGHT = 320;
@@ -33,8 +34,8 @@ function getCompactKeysHeight({ height, isWide, isTablet, isShort }, routeName) 
   if (isWide) {
     return clampNumber(0.4 * height - 66, 56, 110);
   }
-  const isRoomy = routeName === 'Edit' && !isShort;
-  return clampNumber((isRoomy ? 0.16 : 0.12) * height, 72, 140);
+  const hasTallKeys = routeName === 'Edit' && !isShort;
+  return clampNumber((hasTallKeys ? 0.16 : 0.12) * height, 72, 140);
 }
 
 /** Returns the parts and sizes of the keyboard below the screen `routeName`. */

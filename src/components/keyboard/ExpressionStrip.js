@@ -2,6 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { RADII, withOpacity } from '../../constants/theme.js';
+import { STRIP_GAP } from '../../domain/dockLayout.js';
 import { clampNumber } from '../../domain/parameterValue.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import AppText from '../ui/AppText.js';
@@ -11,6 +12,7 @@ const TOP_INSET = 10;
 // Leaves room for the label below the thumb's lowest position.
 const BOTTOM_INSET = 26;
 const THUMB_HEIGHT = 6;
+const HIT_SLOP = { left: STRIP_GAP / 2, right: STRIP_GAP / 2 };
 const ACCESSIBILITY_STEP = 0.25;
 
 /** Bend follows the distance dragged, so touching its strip anywhere starts in tune. */
@@ -41,7 +43,11 @@ export default function ExpressionStrip({
   const getY = (stripValue) => TOP_INSET + ((1 - stripValue) / (1 - min)) * travel;
   const gesture = useMemo(() => {
     const createGesture = isSpringLoaded ? createBendGesture : createPositionGesture;
-    return createGesture(travel, onChange).withTestId(name).runOnJS(true).minDistance(0);
+    return createGesture(travel, onChange)
+      .withTestId(name)
+      .runOnJS(true)
+      .minDistance(0)
+      .hitSlop(HIT_SLOP);
   }, [name, isSpringLoaded, travel, onChange]);
 
   // A screen change can unmount the strip under a finger, before its gesture ends.
@@ -58,6 +64,7 @@ export default function ExpressionStrip({
         {...getAdjustableProps(name, `${Math.round(value * 100)}%`, (direction) =>
           onChange(clampNumber(value + direction * ACCESSIBILITY_STEP, min, 1))
         )}
+        hitSlop={HIT_SLOP}
         style={[
           styles.strip,
           { width, height, backgroundColor: colors.surface, borderColor: colors.border },

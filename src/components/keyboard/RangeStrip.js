@@ -19,6 +19,7 @@ import { useVisibleRange } from '../../hooks/useVisibleRange.js';
 import AppText from '../ui/AppText.js';
 import { getAdjustableProps } from '../ui/getAdjustableProps.js';
 
+const HIT_SLOP = { top: SPACING.xs, bottom: SPACING.xs };
 const TRACK_HEIGHT = 28;
 const BLACK_KEY_MARK_HEIGHT = 15;
 // A narrower window names only its lowest note.
@@ -35,7 +36,7 @@ function createScrollGesture(keyboard, fullRange, noteWidth) {
     .withTestId('keyboard range')
     .runOnJS(true)
     .minDistance(0)
-    .hitSlop({ vertical: SPACING.xs })
+    .hitSlop(HIT_SLOP)
     .onBegin(handleMove)
     .onUpdate(handleMove);
 }
@@ -76,6 +77,7 @@ export default function RangeStrip() {
           `${firstName} to ${lastName}`,
           keyboard.getState().shiftOctave
         )}
+        hitSlop={HIT_SLOP}
         onLayout={handleLayout}
         style={styles.strip}
       >

@@ -6,6 +6,9 @@ import AppText from '../ui/AppText.js';
 import Touchable from '../ui/Touchable.js';
 import IconBadge from './IconBadge.js';
 
+// A larger title would break inside a word beside a two-segment control on a small phone.
+const MAX_TITLE_FONT_SCALE = 1.3;
+
 /**
  * An icon in the theme colour `tone`, a title over a subtitle, and `children` as the trailing
  * control. `footer` spans the row below them. With `onPress` the whole row is a button that shows
@@ -28,7 +31,11 @@ export default function SettingsRow({
     <>
       <IconBadge icon={icon} tone={tone} isBusy={isBusy} />
       <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText
+          variant="bodyStrong"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
           {title}
         </AppText>
         {Boolean(subtitle) && (
