@@ -119,7 +119,7 @@ describe('polyphony', () => {
   });
 
   test('continues a roll under the pedal with one voice when the model changes', () => {
-    const roll = [0, 0.1, 0.2].flatMap((startSeconds) => press(60, startSeconds, 0.02));
+    const roll = [0, 0.1, 0.2].flatMap((startSeconds) => pressNote(60, startSeconds, 0.02));
     const events = [PEDAL_DOWN, ...roll, createParameterEvent(0.3, 'model', 'Analog')];
 
     const { engine } = renderEvents({ model: 'Modal' }, events);
