@@ -2,9 +2,9 @@
 import { registerRootComponent } from 'expo';
 import { useState } from 'react';
 
-import App from '../App.js';
 import { createAudioUnitServices } from '../src/services/createAudioUnitServices.js';
 import { createEditorServices } from './createEditorServices.js';
+import ScaledEditor from './ScaledEditor.js';
 
 // One for all editors, since they share the extension's storage.
 const storageListeners = new Set();
@@ -13,7 +13,7 @@ function Editor({ instanceId }) {
   const [services] = useState(() =>
     createEditorServices(createAudioUnitServices(instanceId), storageListeners)
   );
-  return <App services={services} />;
+  return <ScaledEditor services={services} />;
 }
 
 registerRootComponent(Editor);

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import App from '../../App.js';
+import ScaledEditor from '../../audio-unit/ScaledEditor.js';
 import TrackControls from './TrackControls.js';
 
 /** A hidden editor stays mounted at its size, as a host keeps its view. */
@@ -16,7 +16,7 @@ export default function Track({ store, editorSize, getBeat }) {
         inert={!isEditorVisible}
         style={{ ...editorSize, opacity: isEditorVisible ? 1 : 0 }}
       >
-        <App services={services} />
+        <ScaledEditor services={services} />
       </div>
     </section>
   );

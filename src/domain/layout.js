@@ -7,6 +7,11 @@ const TABLET_MIN_SIDE = 600;
 const SHORT_PORTRAIT_HEIGHT = 700;
 const SHORT_LANDSCAPE_HEIGHT = 340;
 
+const MIN_LAYOUT_SIZES = [
+  { width: 600, height: 300 },
+  { width: 360, height: 640 },
+];
+
 /** Classifies the root view's size, measured inside the safe area. */
 export function getLayout({ width, height }) {
   const isTablet = Math.min(width, height) >= TABLET_MIN_SIDE;
@@ -21,4 +26,10 @@ export function getLayout({ width, height }) {
     gap: isTablet ? SPACING.md : SPACING.sm,
     gutter: isTablet ? SPACING.lg : SPACING.md,
   };
+}
+
+/** Returns the largest scale, up to 1, at which a view of this size holds a whole layout. */
+export function getFittingScale({ width, height }) {
+  const scales = MIN_LAYOUT_SIZES.map((size) => Math.min(width / size.width, height / size.height));
+  return Math.min(1, Math.max(...scales));
 }

@@ -16,8 +16,8 @@ const CUTOFF = getParameter('cutoff');
 async function renderEditor(serviceOverrides) {
   const audioUnit = createTestAudioUnit(createTestExtension(serviceOverrides));
   const { services, setVisible } = audioUnit.connectEditor();
-  await renderApp({ services, size: EDITOR_SIZE });
-  return { audioUnit, services, setVisible };
+  const { stores } = await renderApp({ services, size: EDITOR_SIZE });
+  return { audioUnit, services, setVisible, stores };
 }
 
 test('acceptance check 2: a saved edit of Init follows the factory presets in the host', async () => {
@@ -116,6 +116,15 @@ test('keeps room for a sheet under a software keyboard that is taller than the e
 
   const { paddingBottom } = StyleSheet.flatten(screen.getByTestId('sheet-container').props.style);
   expect(EDITOR_SIZE.height - paddingBottom).toBeGreaterThan(240);
+});
+
+test('hides a confirmation that would cover an open sheet', async () => {
+  const { stores } = await renderEditor();
+  act(() => stores.notice.getState().showNotice({ message: 'Saved' }));
+
+  fireEvent.press(screen.getByLabelText('Enter Cutoff'));
+
+  expect(screen.queryByText('Saved', { includeHiddenElements: true })).toBeNull();
 });
 
 test('says where to unlock when Save is locked', async () => {

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppStore } from '../../hooks/useAppStore.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { useStores } from '../../hooks/useStores.js';
 import Banner from './Banner.js';
 
@@ -13,6 +14,8 @@ const HEADER_CLEARANCE = 52;
 export default function NoticeToast() {
   const insets = useSafeAreaInsets();
   const notice = useAppStore('notice', (state) => state.notice);
+  const hasSheet = useAppStore('overlay', (state) => state.elementsById.size > 0);
+  const { isWide, isTablet } = useLayout();
   const { dismissNotice } = useStores().notice.getState();
 
   useEffect(() => {
@@ -21,11 +24,13 @@ export default function NoticeToast() {
     }
   }, [notice]);
 
-  if (!notice) {
+  const isError = notice?.tone === 'error';
+  // On a landscape phone or in a plug-in, the toast would hide a sheet's title.
+  const wouldCoverSheet = hasSheet && isWide && !isTablet;
+  if (!notice || (wouldCoverSheet && !isError)) {
     return null;
   }
 
-  const isError = notice.tone === 'error';
   const runAction = () => {
     dismissNotice();
     notice.onAction();

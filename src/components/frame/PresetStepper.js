@@ -62,7 +62,7 @@ export default function PresetStepper() {
             maxFontSizeMultiplier={1}
             style={!isWide && styles.stackedGroup}
           >
-            {thaiName ? `${group} · ${thaiName}` : group}
+            {[group, thaiName].filter((text) => text && text !== name).join(' · ')}
           </AppText>
         </View>
       </Touchable>

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { getDockLayout } from '../../../src/domain/dockLayout.js';
 import { getVisibleRange, isBlackKey, splitIntoRows } from '../../../src/domain/keyboardRange.js';
 import { getKeyRows } from '../../../src/domain/keyGeometry.js';
-import { getLayout } from '../../../src/domain/layout.js';
+import { getFittingScale, getLayout } from '../../../src/domain/layout.js';
 
 test.each([
   [360, 640, { isWide: false, isTablet: false }],
@@ -43,4 +43,15 @@ test('keeps the white keys of the 88 at least 28 points wide at any size', () =>
       expect(Math.min(...whiteKeyWidths)).toBeGreaterThan(28 - 1e-6);
     })
   );
+});
+
+test.each([
+  [1024, 335, 1],
+  [600, 300, 1],
+  [390, 700, 1],
+  [480, 260, 0.8],
+  [812, 210, 0.7],
+  [360, 480, 0.75],
+])("a host's view of %i×%i shows the editor at a scale of %f", (width, height, expectedScale) => {
+  expect(getFittingScale({ width, height })).toBe(expectedScale);
 });
