@@ -6,6 +6,7 @@ import CompareBadge from '../components/edit/CompareBadge.js';
 import HistoryActions from '../components/edit/HistoryActions.js';
 import PanelTabBar from '../components/edit/PanelTabBar.js';
 import VariationActions from '../components/edit/VariationActions.js';
+import { renderScreenLayout } from '../components/frame/ScreenStoresProvider.js';
 import OctaveButtons from '../components/keyboard/OctaveButtons.js';
 import ScreenHeader from '../components/ScreenHeader.js';
 import { CONTROL_HEIGHT, SPACING } from '../constants/theme.js';
@@ -48,7 +49,12 @@ export default function EditScreen() {
       <ScreenHeader actions={<HistoryActions />} />
       <View style={styles.fill} onLayout={handleLayout}>
         <PanelSizeContext value={panelSize}>
-          <Tab.Navigator tabBar={renderTabBar} backBehavior="none" screenOptions={SCREEN_OPTIONS}>
+          <Tab.Navigator
+            tabBar={renderTabBar}
+            screenLayout={renderScreenLayout}
+            backBehavior="none"
+            screenOptions={SCREEN_OPTIONS}
+          >
             <Tab.Screen name="Source" component={SourcePanel} />
             <Tab.Screen name="Filter" component={FilterPanel} />
             <Tab.Screen name="Envelopes" component={EnvelopesPanel} />

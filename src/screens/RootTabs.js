@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { renderScreenLayout } from '../components/frame/ScreenStoresProvider.js';
 import TabBar from '../components/frame/TabBar.js';
 import { SPACING } from '../constants/theme.js';
 import { useLayout } from '../hooks/useLayout.js';
@@ -28,6 +29,7 @@ export default function RootTabs() {
     <View style={[styles.container, safeAreaStyle]}>
       <Tab.Navigator
         tabBar={renderTabBar}
+        screenLayout={renderScreenLayout}
         screenOptions={{
           headerShown: false,
           sceneStyle: { paddingHorizontal: gutter, paddingBottom: gap },

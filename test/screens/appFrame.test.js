@@ -9,6 +9,7 @@ import { createFakeHost } from '../support/fakeHost.js';
 import { createKeyboardFingers } from '../support/keyboardGestures.js';
 import {
   fireLayout,
+  openTab,
   PHONE_LANDSCAPE,
   pressButton,
   renderApp,
@@ -16,6 +17,7 @@ import {
   setAppState,
   TABLET,
 } from '../support/renderApp.js';
+import { trackRenders } from '../support/trackRenders.js';
 
 jest.useFakeTimers();
 
@@ -120,6 +122,34 @@ describe('the layout', () => {
     fireEvent.press(screen.getByLabelText('Show keyboard'));
 
     expect(screen.queryByLabelText('C4')).toBeNull();
+  });
+});
+
+describe('a hidden screen', () => {
+  /** Hides Play behind Settings, which shows no parameter. */
+  async function hidePlay() {
+    const { stores } = await renderApp();
+    openTab('Settings');
+    await act(async () => jest.advanceTimersByTime(100));
+    return () => act(() => stores.patch.getState().setParameter('cutoff', 500));
+  }
+
+  test('does not render when a parameter changes', async () => {
+    const changeCutoff = await hidePlay();
+    const getRenderedNames = trackRenders();
+
+    changeCutoff();
+
+    expect(getRenderedNames()).toEqual([]);
+  });
+
+  test('shows the changed value when it returns', async () => {
+    const changeCutoff = await hidePlay();
+    changeCutoff();
+
+    openTab('Play');
+
+    expect(screen.getByLabelText('Cutoff')).toHaveProp('aria-valuetext', '500 Hz');
   });
 });
 

@@ -131,7 +131,7 @@ describe('a knob', () => {
     expect(engine.setParam).toHaveBeenLastCalledWith('resonance', 0.55);
   });
 
-  test('re-renders only itself and its graph while dragged', async () => {
+  test('re-renders only its dial, its value and its graph while dragged', async () => {
     await renderPanel('Filter');
     fireLayout(screen.getByTestId('graph-canvas'), { width: 340, height: 200 });
     // The first change also shows the unsaved dot and enables Undo and Compare.
@@ -140,7 +140,7 @@ describe('a knob', () => {
 
     dragKnob('resonance', [0, -20], [0, -40], [0, -60]);
 
-    expect(getRenderedNames()).toEqual(['Graph', 'Knob']);
+    expect(getRenderedNames()).toEqual(['Graph', 'Resonance', 'AppText']);
   });
 
   test('returns to the value of the preset on a double tap, which clears the dot', async () => {

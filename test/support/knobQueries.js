@@ -5,7 +5,7 @@ import ParameterKnob from '../../src/components/knob/ParameterKnob.js';
 export function getVisibleKnobPaths() {
   return screen.getAllByLabelText(/^Enter /).map((valueButton) => {
     let element = valueButton;
-    while (element.type !== ParameterKnob) {
+    while (element.type !== ParameterKnob.type) {
       element = element.parent;
     }
     return element.props.path;

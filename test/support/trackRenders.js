@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 function getElementName({ props, type }) {
-  return props.accessibilityLabel ?? type.displayName ?? type.name ?? type;
+  return props.accessibilityLabel ?? props['aria-label'] ?? type.displayName ?? type.name ?? type;
 }
 
 /**

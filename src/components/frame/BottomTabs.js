@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BOTTOM_TABS_HEIGHT } from '../../domain/layout.js';
@@ -6,7 +7,7 @@ import AppText from '../ui/AppText.js';
 import Touchable from '../ui/Touchable.js';
 import { TABS } from './tabs.js';
 
-export default function BottomTabs({ routeName, onSelect }) {
+function BottomTabs({ routeName, onSelect }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -44,6 +45,8 @@ export default function BottomTabs({ routeName, onSelect }) {
     </View>
   );
 }
+
+export default memo(BottomTabs);
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },

@@ -1,23 +1,16 @@
 import { useState } from 'react';
-import { Circle, G, Line, Text } from 'react-native-svg';
-import { FONTS } from '../../constants/theme.js';
+import { Circle, G, Line } from 'react-native-svg';
 import { toViewPoint } from '../../domain/curvePath.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import GraphCurve from './GraphCurve.js';
 import GraphDragArea from './GraphDragArea.js';
 import GraphFrame from './GraphFrame.js';
+import GraphTickLabels from './GraphTickLabels.js';
 
 const HANDLE_RADIUS = 6.5;
 const NO_LINES = [];
 // A lower graph has no room for tick labels below its curve.
 const TICK_LABELS_MIN_HEIGHT = 96;
-const TICK_LABEL_OFFSET = 5;
-const TICK_CHARACTER_WIDTH = 6;
-
-function hasRoomForLabel({ x, label }, { width, height }) {
-  const labelEnd = x * width + TICK_LABEL_OFFSET + label.length * TICK_CHARACTER_WIDTH;
-  return height >= TICK_LABELS_MIN_HEIGHT && labelEnd < width;
-}
 
 /** Returns the rectangle that holds the curves, between the captions and the tick labels. */
 function getPlotArea({ width, height }) {
@@ -62,20 +55,7 @@ export default function Graph({ graph, tone }) {
         {curves.map((curve, index) => (
           <GraphCurve key={index} curve={curve} area={area} color={color} />
         ))}
-        {ticks
-          .filter((tick) => hasRoomForLabel(tick, size))
-          .map(({ x, label }) => (
-            <Text
-              key={label}
-              x={x * size.width + TICK_LABEL_OFFSET}
-              y={size.height - 6}
-              fill={colors.muted}
-              fontFamily={FONTS.mono}
-              fontSize={10}
-            >
-              {label}
-            </Text>
-          ))}
+        {size.height >= TICK_LABELS_MIN_HEIGHT && <GraphTickLabels ticks={ticks} {...size} />}
         {handles.map((handle) => renderHandle(handle, area))}
       </>
     );

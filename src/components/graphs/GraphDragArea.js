@@ -29,9 +29,13 @@ export default function GraphDragArea({ handles, area, onActiveChange }) {
   // A graph that disappears during a drag never receives the end of its gesture.
   useEffect(() => drag.handleEnd, [drag]);
 
-  return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={StyleSheet.absoluteFill} />
-    </GestureDetector>
+  // Every render of a GestureDetector reconfigures its native gesture, so the element is reused.
+  return useMemo(
+    () => (
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      </GestureDetector>
+    ),
+    [gesture]
   );
 }

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo } from 'react';
+import { memo, useLayoutEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getDockLayout } from '../../domain/dockLayout.js';
 import { getNarrowRange, splitIntoRows } from '../../domain/keyboardRange.js';
@@ -15,7 +15,7 @@ import Keyboard from './Keyboard.js';
  * The app's one keyboard, sized for the screen `routeName`. It collapses instead of unmounting,
  * so that a held note survives every change of screen.
  */
-export default function KeyboardDock({ routeName }) {
+function KeyboardDock({ routeName }) {
   const layout = useLayout();
   const dock = getDockLayout(layout, routeName);
   const { isNarrow, rowCount, whiteKeyCapacity } = dock;
@@ -40,12 +40,25 @@ export default function KeyboardDock({ routeName }) {
       collapsable={false}
       aria-hidden={isCollapsed}
       style={[
-        { paddingHorizontal: layout.gutter, paddingBottom: layout.gap, gap: layout.gap },
+        { paddingHorizontal: layout.gutter, paddingBottom: layout.gap },
         isCollapsed && styles.collapsed,
       ]}
     >
-      {dock.hasControls && <PerformanceBar />}
-      <View style={[styles.keysRow, { gap: dock.stripGap }, !areKeysVisible && styles.removed]}>
+      {/* Collapsing the bar costs less than mounting it again on each return to Play. */}
+      <View
+        collapsable={false}
+        aria-hidden={!dock.hasControls}
+        style={!dock.hasControls && styles.collapsed}
+      >
+        <PerformanceBar />
+      </View>
+      <View
+        style={[
+          styles.keysRow,
+          { marginTop: dock.hasControls ? layout.gap : 0, gap: dock.stripGap },
+          !areKeysVisible && styles.removed,
+        ]}
+      >
         {dock.hasControls && (
           <ExpressionStrips width={dock.stripWidth} height={dock.keysHeight} gap={dock.stripGap} />
         )}
@@ -55,6 +68,8 @@ export default function KeyboardDock({ routeName }) {
     </View>
   );
 }
+
+export default memo(KeyboardDock);
 
 const styles = StyleSheet.create({
   collapsed: { height: 0, paddingBottom: 0, overflow: 'hidden' },

@@ -1,6 +1,6 @@
-import { useId } from 'react';
-import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
+import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { useTheme } from '../../hooks/useTheme.js';
+import KnobCap from './KnobCap.js';
 
 // The dial is drawn in a square of this size around the origin, then scaled.
 const VIEW_SIZE = 100;
@@ -27,19 +27,12 @@ const TRACK_PATH = getArcPath(0, 1);
 /** The face of a knob. The arc runs from `originPosition` to `position`, both in 0..1. */
 export default function KnobDial({ size, color, position, originPosition, isActive, isDimmed }) {
   const { colors } = useTheme();
-  const gradientId = useId();
   const pointerStart = getPoint(position, 14);
   const pointerEnd = getPoint(position, 26);
   const origin = getPoint(originPosition, ARC_RADIUS);
 
   return (
     <Svg width={size} height={size} viewBox={`-50 -50 ${VIEW_SIZE} ${VIEW_SIZE}`}>
-      <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={colors.knobTop} />
-          <Stop offset="1" stopColor={colors.knobBottom} />
-        </LinearGradient>
-      </Defs>
       {isActive && <Circle r={ARC_RADIUS} fill={color} opacity={0.22} />}
       <Path
         d={TRACK_PATH}
@@ -61,12 +54,7 @@ export default function KnobDial({ size, color, position, originPosition, isActi
         strokeWidth={isActive ? ARC_WIDTH + 2.5 : ARC_WIDTH}
         strokeLinecap="round"
       />
-      <Circle
-        r={CAP_RADIUS}
-        fill={`url(#${gradientId})`}
-        stroke={isActive ? color : colors.border}
-        strokeWidth={2}
-      />
+      <KnobCap radius={CAP_RADIUS} outlineColor={isActive ? color : colors.border} />
       <Line
         x1={pointerStart.x}
         y1={pointerStart.y}

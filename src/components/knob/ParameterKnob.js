@@ -1,19 +1,8 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
-import {
-  getAdjacentValue,
-  getKnobParameter,
-  getOriginPosition,
-  MODEL_DEPENDENT_PATHS,
-} from '../../domain/knob.js';
-import { formatParameterValue } from '../../domain/parameterText.js';
-import { toNormalizedValue } from '../../domain/parameterValue.js';
+import { memo, useCallback, useEffect, useMemo, useState } from 'react';
+import { getAdjacentValue, getKnobParameter, MODEL_DEPENDENT_PATHS } from '../../domain/knob.js';
 import { useAppStore } from '../../hooks/useAppStore.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
-import {
-  useAudiblePatch,
-  useParameterControl,
-  useParameterValue,
-} from '../../hooks/useParameter.js';
+import { useAudiblePatch, useParameterControl } from '../../hooks/useParameter.js';
 import { createKnobGesture } from './createKnobGesture.js';
 import Knob from './Knob.js';
 import ValueEntrySheet from './ValueEntrySheet.js';
@@ -29,18 +18,11 @@ function getMidiStatus({ mappings, softTakeoverPaths }, path) {
  * The knob of one row of the parameter table. `tone` is a colour token, `size` is the dial's
  * diameter, `label` replaces the row's own, and `isNarrow` selects smaller text.
  */
-export default function ParameterKnob({
-  path,
-  label,
-  tone = 'accent',
-  size = 52,
-  isNarrow = false,
-}) {
+function ParameterKnob({ path, label, tone = 'accent', size = 52, isNarrow = false }) {
   const modelName = useAudiblePatch((patch) =>
     MODEL_DEPENDENT_PATHS.includes(path) ? patch.model : null
   );
   const parameter = getKnobParameter(path, modelName);
-  const value = useParameterValue(path);
   const control = useParameterControl(path);
   const midiStatus = useAppStore('midi', (state) => getMidiStatus(state, path));
   const startLearn = useAppStore('midi', (state) => state.startLearn);
@@ -74,10 +56,7 @@ export default function ParameterKnob({
     <>
       <Knob
         label={label ?? parameter.label}
-        name={parameter.name}
-        valueText={formatParameterValue(parameter, value, dragMode === 'fine')}
-        position={toNormalizedValue(parameter, value)}
-        originPosition={getOriginPosition(parameter)}
+        parameter={parameter}
         tone={tone}
         size={size}
         isNarrow={isNarrow}
@@ -90,7 +69,6 @@ export default function ParameterKnob({
       {isEnteringValue && (
         <ValueEntrySheet
           parameter={parameter}
-          value={value}
           onSubmit={control.setValue}
           onClose={() => setIsEnteringValue(false)}
         />
@@ -98,3 +76,5 @@ export default function ParameterKnob({
     </>
   );
 }
+
+export default memo(ParameterKnob);

@@ -74,7 +74,6 @@ export default function TempoControl({ style }) {
       {isTyping && (
         <ValueEntrySheet
           parameter={TEMPO_PARAMETER}
-          value={tempo}
           onSubmit={(typedTempo) => setParameter('tempo', typedTempo)}
           onClose={() => setIsTyping(false)}
         />

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { useParameterValue } from '../../hooks/useParameter.js';
 import AppText from '../ui/AppText.js';
 
@@ -12,8 +12,10 @@ const LINE_HEIGHT = 16;
 export default function VoiceCounter({ reading }) {
   const voiceLimit = useParameterValue('voices');
   const counts = Array.from({ length: voiceLimit + 1 }, (_, count) => count);
+  // The levels in `reading` change on every frame; the style follows only the count.
+  const voiceCount = useDerivedValue(() => reading.get().voiceCount);
   const columnStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: -LINE_HEIGHT * Math.min(reading.get().voiceCount, voiceLimit) }],
+    transform: [{ translateY: -LINE_HEIGHT * Math.min(voiceCount.get(), voiceLimit) }],
   }));
 
   return (
