@@ -15,5 +15,5 @@ export function createRealEngine() {
     }
   }
 
-  return { engine, advanceFrames };
+  return { engine, render, advanceFrames };
 }

@@ -1,3 +1,5 @@
+import { format } from 'node:util';
+import { cleanup } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -8,7 +10,23 @@ jest.mock(
 
 setUpTests();
 
+const consoleMessages = [];
+
+// A test that expects a message gives `console.error` its own mock implementation.
 beforeEach(() => {
+  for (const level of ['error', 'warn']) {
+    jest.spyOn(console, level).mockImplementation((...values) => {
+      consoleMessages.push(new Error(`console.${level}: ${format(...values)}`));
+    });
+  }
   AppState.currentState = 'active';
   AppState.addEventListener.mockClear();
+});
+
+afterEach(() => {
+  cleanup();
+  const [firstMessage] = consoleMessages.splice(0);
+  if (firstMessage) {
+    throw firstMessage;
+  }
 });
