@@ -7,6 +7,7 @@ export function createEmitter() {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    hasListeners: () => listeners.size > 0,
     emit: (event) => listeners.forEach((listener) => listener(event)),
   };
 }

@@ -18,12 +18,11 @@ import { createBaselineStatus, getStatusChanges, getStatusValue } from './engine
  *   readStatus(Float32Array)
  */
 export function createSynthEngine(binding) {
-  const { subscribe, emit } = createEmitter();
+  const emitter = createEmitter();
   const meter = new Float32Array(METER_LENGTH);
   const scope = new Float32Array(SCOPE_LENGTH);
   const status = new Float32Array(STATUS_LENGTH);
-  binding.readStatus(status);
-  const polledStatus = createBaselineStatus(status);
+  const polledStatus = new Float32Array(STATUS_LENGTH);
 
   function setParam(path, value) {
     const parameter = getParameter(path);
@@ -86,10 +85,17 @@ export function createSynthEngine(binding) {
       const changes = getStatusChanges(polledStatus, status);
       polledStatus.set(status);
       if (Object.keys(changes).length > 0) {
-        emit(changes);
+        emitter.emit(changes);
       }
     },
 
-    subscribe,
+    /** The poll after the first listener subscribes reports the present state, but no past event. */
+    subscribe(listener) {
+      if (!emitter.hasListeners()) {
+        binding.readStatus(status);
+        polledStatus.set(createBaselineStatus(status));
+      }
+      return emitter.subscribe(listener);
+    },
   };
 }

@@ -105,6 +105,20 @@ describe('the editor', () => {
     expect(lateListener).toHaveBeenCalledWith({ hostTempo: 90, heldNotes: [60] });
   });
 
+  test('is told the host tempo again after a restart on the same engine', () => {
+    const restartedEngine = createSynthEngine(host.binding);
+    const unsubscribe = restartedEngine.subscribe(jest.fn());
+    renderCycle({ tempo: 90 });
+    restartedEngine.pollChanges();
+    unsubscribe();
+    const restartedListener = jest.fn();
+    restartedEngine.subscribe(restartedListener);
+
+    restartedEngine.pollChanges();
+
+    expect(restartedListener).toHaveBeenCalledWith({ hostTempo: 90 });
+  });
+
   test('reads the preset and the mappings from a restored state', () => {
     const mappings = [{ paramPath: 'fx.1.mix', channel: 10, cc: 21 }];
     host.selectPreset(FIRST_USER_NUMBER + 1);
