@@ -7,7 +7,7 @@ import { TOUCH_SOURCE_ID } from '../../src/constants/noteSources.js';
 import { KEY_CODES } from '../../src/services/computerKeyboard.js';
 import { STANDALONE_INSTANCE_ID } from '../../src/services/nativeBinding.js';
 import { createKeyboardFingers } from '../support/keyboardGestures.js';
-import { PHONE_PORTRAIT, resizeApp } from '../support/renderApp.js';
+import { openTab, PHONE_PORTRAIT, pressButton, resizeApp } from '../support/renderApp.js';
 
 jest.useFakeTimers();
 
@@ -60,4 +60,13 @@ test('plays a hardware key on the native engine', () => {
   );
 
   expect(SynthEngine.sendNote).toHaveBeenCalledTimes(1);
+});
+
+test('starts locked on iOS and unlocked on Android, where the app is sold up front', async () => {
+  openTab('Presets');
+
+  await act(async () => pressButton('Save current'));
+
+  const title = Platform.select({ ios: 'Unlock Siang', android: 'Save sound' });
+  expect(screen.getByText(title)).toBeOnTheScreen();
 });

@@ -1,13 +1,12 @@
 import { createMemoryStorage } from '../../../dev/memoryStorage.js';
 import { createSimulatedEntitlements } from '../../../dev/simulatedEntitlements.js';
 import { createTestStores } from '../../support/createTestStores.js';
-
-const waitForAnswers = () => new Promise((resolve) => setImmediate(resolve));
+import { waitForPendingPromises } from '../../support/waitForPendingPromises.js';
 
 async function launchApp(mode, serviceOverrides) {
   const entitlements = createSimulatedEntitlements({ mode });
   const app = await createTestStores({ entitlements, ...serviceOverrides });
-  await waitForAnswers();
+  await waitForPendingPromises();
   return { ...app, entitlements, getEntitlement: app.stores.entitlement.getState };
 }
 
@@ -155,7 +154,7 @@ test('a slow "locked" answer does not undo a purchase made meanwhile', async () 
 
   await getEntitlement().purchase();
   answerQuery(false);
-  await waitForAnswers();
+  await waitForPendingPromises();
 
   expect(getEntitlement().isUnlocked).toBe(true);
 });

@@ -63,7 +63,9 @@ test('a touch takes the decay handle when it covers the attack handle', () => {
 
 test.each([
   ['1/4', 120, '2.00 Hz'],
+  ['1/8', 120, '4.00 Hz'],
   ['1/8T', 120, '6.00 Hz'],
+  ['1/32', 120, '16.0 Hz'],
   ['1/1', 60, '0.25 Hz'],
 ])('a synced LFO at %s and %d BPM shows %s', (lfoDivision, tempo, expectedText) => {
   const patch = createPatch({ lfoSync: true, lfoDivision, lfoDepth: 1 });

@@ -1,31 +1,10 @@
 import { createSimulatedEntitlements } from '../../../dev/simulatedEntitlements.js';
 import { FACTORY_PRESETS, INIT_PRESET } from '../../../src/domain/factoryPresets.js';
-import { readPresetFile, serializePresetFile } from '../../../src/domain/presetFile.js';
-import { createTestStores } from '../../support/createTestStores.js';
-import { createFakeFiles, createTextFile } from '../../support/fakeFiles.js';
-import { buildPreset, buildPresets, getNames } from '../../support/presetBuilders.js';
+import { readPresetFile } from '../../../src/domain/presetFile.js';
+import { buildPresets, getNames } from '../../support/presetBuilders.js';
+import { waitForPendingPromises } from '../../support/waitForPendingPromises.js';
 import { createStorageWithPresets } from './createTestLibrary.js';
-
-const PAD = buildPreset(1, 'My Pad');
-const TIDE_FILE = createTextFile('Tide.stpzmx', serializePresetFile([buildPreset(2, 'Tide')]));
-const INVALID_FILE = createTextFile('Broken.stpzmx', '{');
-
-function waitForPendingPromises() {
-  return new Promise(setImmediate);
-}
-
-async function launchApp(serviceOverrides) {
-  const storage = createStorageWithPresets([PAD]);
-  const { stores, services } = await createTestStores({ storage, ...serviceOverrides });
-  await waitForPendingPromises();
-  return {
-    ...services,
-    stores,
-    getActions: stores.presetActions.getState,
-    getUserNames: () => getNames(stores.library.getState().userPresets),
-    getNotice: () => stores.notice.getState().notice,
-  };
-}
+import { launchApp, PAD, TIDE_FILE } from './launchApp.js';
 
 describe('saving', () => {
   test('stores the keyboard’s low note and clears the unsaved flag', async () => {
@@ -126,86 +105,6 @@ describe('exporting', () => {
   });
 });
 
-describe('importing', () => {
-  test('opens a file that launched the app', async () => {
-    const files = createFakeFiles();
-    files.receiveFiles([TIDE_FILE]);
-
-    const { getActions } = await launchApp({ files });
-
-    expect(getActions().currentImport).toMatchObject({
-      status: 'summary',
-      fileName: 'Tide.stpzmx',
-    });
-  });
-
-  test('opens files that arrive while the app runs, one at a time', async () => {
-    const { files, getActions } = await launchApp();
-
-    files.receiveFiles([INVALID_FILE]);
-    files.receiveFiles([TIDE_FILE]);
-    await waitForPendingPromises();
-    const firstImport = getActions().currentImport;
-    await getActions().closeImport();
-
-    expect([firstImport, getActions().currentImport]).toMatchObject([
-      { status: 'failed', fileName: 'Broken.stpzmx' },
-      { status: 'summary', fileName: 'Tide.stpzmx' },
-    ]);
-  });
-
-  test('a refused file changes nothing in storage', async () => {
-    const { files, storage, getActions } = await launchApp();
-    const itemsBefore = new Map(storage.items);
-    files.setPickedFiles([INVALID_FILE]);
-
-    await getActions().importPickedFiles();
-
-    expect(storage.items).toEqual(itemsBefore);
-  });
-
-  test('a cancelled picker shows nothing', async () => {
-    const { getActions, getNotice } = await launchApp();
-
-    await getActions().importPickedFiles();
-
-    expect([getActions().currentImport, getNotice()]).toEqual([null, null]);
-  });
-
-  test('a picker that fails shows an error', async () => {
-    const { files, getActions, getNotice } = await launchApp();
-    jest.spyOn(files, 'pickFiles').mockRejectedValue(new Error('provider crashed'));
-
-    await getActions().importPickedFiles();
-
-    expect(getNotice().tone).toBe('error');
-  });
-
-  test('a read that finishes after Cancel opens nothing', async () => {
-    const { files, getActions } = await launchApp();
-    let finishRead;
-    const readText = () => new Promise((resolve) => (finishRead = resolve));
-    files.receiveFiles([{ ...TIDE_FILE, readText }]);
-    await waitForPendingPromises();
-
-    await getActions().closeImport();
-    finishRead(await TIDE_FILE.readText());
-    await waitForPendingPromises();
-
-    expect(getActions().currentImport).toBeNull();
-  });
-
-  test('confirming twice imports once', async () => {
-    const { files, getActions, getUserNames } = await launchApp();
-    files.setPickedFiles([TIDE_FILE]);
-    await getActions().importPickedFiles();
-
-    await Promise.all([getActions().confirmImport(), getActions().confirmImport()]);
-
-    expect(getUserNames()).toEqual(['My Pad', 'Tide']);
-  });
-});
-
 describe('while locked', () => {
   const launchLockedApp = () =>
     launchApp({ entitlements: createSimulatedEntitlements({ mode: 'locked' }) });
@@ -237,15 +136,38 @@ describe('while locked', () => {
     expect([namesBeforePurchase, getUserNames()]).toEqual([['My Pad'], ['My Pad', 'Tide']]);
   });
 
-  test('export and the undo of a deletion still work', async () => {
-    const { files, getActions, getNotice, getUserNames } = await launchLockedApp();
+  test('Export all still works', async () => {
+    const { files, getActions } = await launchLockedApp();
 
     await getActions().exportPresetPack();
-    await getActions().deletePreset(PAD);
-    await getNotice().onAction();
 
     expect(files.sharedFiles).toHaveLength(1);
+  });
+
+  test('a deletion can be undone', async () => {
+    const { getActions, getNotice, getUserNames } = await launchLockedApp();
+    await getActions().deletePreset(PAD);
+
+    await getNotice().onAction();
+
     expect(getUserNames()).toEqual(['My Pad']);
+  });
+
+  test('a saved sound can be renamed', async () => {
+    const { getActions, getUserNames } = await launchLockedApp();
+
+    await getActions().renamePreset(PAD, 'Tide');
+
+    expect(getUserNames()).toEqual(['Tide']);
+  });
+
+  test('a saved sound can be loaded and edited', async () => {
+    const { stores } = await launchLockedApp();
+
+    stores.patch.getState().loadPreset(PAD);
+    stores.patch.getState().setParameter('cutoff', 800);
+
+    expect(stores.patch.getState()).toMatchObject({ preset: PAD, patch: { cutoff: 800 } });
   });
 });
 
