@@ -18,7 +18,7 @@ export function createCommonPreviewServices() {
     files: createBrowserFiles(),
     haptics: { playTick() {} },
     createId: randomUUID,
-    getCurrentTime: Date.now,
+    getCurrentTimeMs: Date.now,
   };
 }
 

@@ -9,12 +9,12 @@ import { simulateLatency } from './simulateLatency.js';
 export function createMemoryDirectory({
   uri = 'memory://cloud',
   name = 'Cloud Drive / Siang',
-  getCurrentTime = Date.now,
+  getCurrentTimeMs = Date.now,
 } = {}) {
   const files = new Map();
 
   function putFile(fileName, text) {
-    files.set(fileName, { text, modifiedAtMs: getCurrentTime(), isDownloaded: true });
+    files.set(fileName, { text, modifiedAtMs: getCurrentTimeMs(), isDownloaded: true });
   }
 
   /** Like a provider, picks "name (1)" rather than replace a file. Returns the name used. */

@@ -7,7 +7,7 @@ import { createSyncStore } from '../src/stores/syncStore.js';
 /**
  * Launches the part of the app that sync involves, with no engine and no screens, and resolves to
  * its stores once the first sync has finished. `services` needs `storage`, `syncDirectory`,
- * `createId` and `getCurrentTime`.
+ * `createId` and `getCurrentTimeMs`.
  */
 export async function launchSyncDevice(services) {
   const stores = { notice: createNoticeStore() };

@@ -4,7 +4,7 @@ import { createMemoryDirectory, createMemorySyncDirectory } from '../memorySyncD
 
 /**
  * Stands in for the extension's process: its storage and the App Group. `deviceServices` are the
- * `entitlements`, `files`, `haptics`, `createId` and `getCurrentTime` that its editors use.
+ * `entitlements`, `files`, `haptics`, `createId` and `getCurrentTimeMs` that its editors use.
  */
 export function createSimulatedExtension(deviceServices) {
   const sharedDirectory = createMemoryDirectory({ uri: 'memory://app-group' });

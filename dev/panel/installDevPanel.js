@@ -6,12 +6,16 @@ import DevPanel from './DevPanel.js';
 
 const TOGGLE_KEY_CODE = 'F2';
 
-async function launchSecondDevice({ syncDirectory: { cloudDirectory }, createId, getCurrentTime }) {
+async function launchSecondDevice({
+  syncDirectory: { cloudDirectory },
+  createId,
+  getCurrentTimeMs,
+}) {
   const stores = await launchSyncDevice({
     storage: createMemoryStorage(),
     syncDirectory: createMemorySyncDirectory({ cloudDirectory }),
     createId,
-    getCurrentTime,
+    getCurrentTimeMs,
   });
   await stores.sync.getState().chooseDirectory();
   return stores;

@@ -7,6 +7,9 @@ export const CONTROL_HEIGHT = 36;
 
 export const MIN_TOUCH_SIZE = 44;
 
+/** The largest scale that the system's text size applies to body text. */
+export const MAX_PROSE_FONT_SCALE = 1.6;
+
 /** PostScript names of the fonts that the native build embeds. */
 export const FONTS = {
   regular: 'IBMPlexSansThai-Regular',

@@ -3,13 +3,13 @@ import { useServices } from './useServices.js';
 
 /** Returns the time in epoch milliseconds, and re-renders every `intervalMs` to update it. */
 export function useCurrentTime(intervalMs) {
-  const { getCurrentTime } = useServices();
-  const [currentTimeMs, setCurrentTimeMs] = useState(() => getCurrentTime());
+  const { getCurrentTimeMs } = useServices();
+  const [currentTimeMs, setCurrentTimeMs] = useState(() => getCurrentTimeMs());
 
   useEffect(() => {
-    const timer = setInterval(() => setCurrentTimeMs(getCurrentTime()), intervalMs);
+    const timer = setInterval(() => setCurrentTimeMs(getCurrentTimeMs()), intervalMs);
     return () => clearInterval(timer);
-  }, [getCurrentTime, intervalMs]);
+  }, [getCurrentTimeMs, intervalMs]);
 
   return currentTimeMs;
 }

@@ -16,6 +16,6 @@ export function createCommonServices(instanceId) {
     syncDirectory: createSyncDirectory(SyncDirectoryModule, SharedDirectoryModule),
     haptics: createHaptics(),
     createId: randomUUID,
-    getCurrentTime: Date.now,
+    getCurrentTimeMs: Date.now,
   };
 }

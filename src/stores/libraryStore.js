@@ -30,7 +30,7 @@ export function selectLibrary({ userPresets, tombstones }) {
  * which is 'invalidName', 'nameInUse', 'notFound' or 'libraryFull'.
  */
 export function createLibraryStore(services, { notice }) {
-  const { createId, getCurrentTime } = services;
+  const { createId, getCurrentTimeMs } = services;
   const repository = services.presetRepository ?? createPresetRepository(services.storage, notice);
   const enqueueOperation = createOperationQueue();
   let storedLibrary = EMPTY_LIBRARY;
@@ -100,7 +100,7 @@ export function createLibraryStore(services, { notice }) {
 
     async function commitPreset(fields) {
       const knownRecord = getRecords(getLibrary()).find(({ id }) => id === fields.id);
-      const updatedAt = getNextTimestamp(getCurrentTime(), knownRecord);
+      const updatedAt = getNextTimestamp(getCurrentTimeMs(), knownRecord);
       const preset = createUserPreset({ createdAt: updatedAt, ...fields, updatedAt });
       const isStored = await commitChanges({ presets: [preset] });
       // Merging a library that was unreadable until now may have renamed the preset.
@@ -182,7 +182,7 @@ export function createLibraryStore(services, { notice }) {
         if (!preset) {
           return { refusal: 'notFound' };
         }
-        const tombstone = { id, deletedAt: getNextTimestamp(getCurrentTime(), preset) };
+        const tombstone = { id, deletedAt: getNextTimestamp(getCurrentTimeMs(), preset) };
         return { preset, isStored: await commitChanges({ tombstones: [tombstone] }) };
       },
 
@@ -205,7 +205,7 @@ export function createLibraryStore(services, { notice }) {
         }
         const presets = createImportedPresets(plan.entries, getLibrary(), {
           createId,
-          currentTimeMs: getCurrentTime(),
+          currentTimeMs: getCurrentTimeMs(),
           isLibraryComplete: get().isReadable,
         });
         return { presets, isStored: await commitChanges({ presets }) };

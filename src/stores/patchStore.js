@@ -44,7 +44,7 @@ function applyParameterChanges(patch, changes) {
  * Compare. The engine receives each change before the state does, so sound never waits for a render.
  * In a host the patch belongs to the project: nothing is stored, and only the user writes to it.
  */
-export function createPatchStore({ engine, storage, getCurrentTime, host }, { notice, library }) {
+export function createPatchStore({ engine, storage, getCurrentTimeMs, host }, { notice, library }) {
   const storedPatch = createCurrentPatchStorage(storage, { notice, library });
   const gesturePaths = new Set();
   let history = EMPTY_HISTORY;
@@ -141,10 +141,10 @@ export function createPatchStore({ engine, storage, getCurrentTime, host }, { no
         updateState({ patch });
         return;
       }
-      if (getCurrentTime() - lastControllerChangeMs > CONTROLLER_STEP_TIMEOUT_MS) {
+      if (getCurrentTimeMs() - lastControllerChangeMs > CONTROLLER_STEP_TIMEOUT_MS) {
         closeStepUnlessInGesture();
       }
-      lastControllerChangeMs = getCurrentTime();
+      lastControllerChangeMs = getCurrentTimeMs();
       extendStep(patch);
     }
 

@@ -20,7 +20,7 @@ export function selectActiveTempo({ hostTempo, tempo }) {
  * Holds the table's performance rows, nested by path. The app loads them from settings and saves
  * them there. In a host they belong to the project, so they are read from the engine instead.
  */
-export function createPerformanceStore({ engine, getCurrentTime, host }, { settings }) {
+export function createPerformanceStore({ engine, getCurrentTimeMs, host }, { settings }) {
   let tapTimesMs = [];
   let unsubscribers = [];
 
@@ -103,7 +103,7 @@ export function createPerformanceStore({ engine, getCurrentTime, host }, { setti
       },
 
       tapTempo() {
-        tapTimesMs = addTapTime(tapTimesMs, getCurrentTime());
+        tapTimesMs = addTapTime(tapTimesMs, getCurrentTimeMs());
         get().setParameter('tempo', getTappedTempo(tapTimesMs) ?? get().tempo);
       },
 

@@ -14,7 +14,7 @@ const createSavedNotice = ({ name }) => ({ message: `Saved “${name}”` });
  * `{ type: 'save' }` or `{ type: 'menu' | 'rename' | 'saveFailed', preset }`.
  */
 export function createPresetActionsStore(services, stores) {
-  const { files, getCurrentTime } = services;
+  const { files, getCurrentTimeMs } = services;
   const { notice, entitlement, library, patch, keyboard } = stores;
   const showNotice = (content) => notice.getState().showNotice(content);
   let unsubscribe;
@@ -128,7 +128,7 @@ export function createPresetActionsStore(services, stores) {
         showNotice({ message: 'Nothing to export yet. Save a sound first.', tone: 'error' });
         return;
       }
-      await exportPresets(`Siang sounds ${format(getCurrentTime(), 'yyyy-MM-dd')}`, userPresets);
+      await exportPresets(`Siang sounds ${format(getCurrentTimeMs(), 'yyyy-MM-dd')}`, userPresets);
     },
 
     /** Loads the preset `step` positions from the loaded one, wrapping at both ends. */

@@ -29,7 +29,7 @@ function isCandidateFile({ name, sizeBytes }) {
  * Reads and writes the preset and tombstone files of the directory at `uri`. A file is read again
  * only when its signature (name, size and modification time) has changed.
  */
-export function createRecordDirectory({ syncDirectory, getCurrentTime }, uri) {
+export function createRecordDirectory({ syncDirectory, getCurrentTimeMs }, uri) {
   // Each value is `{ record, problem, firstReadAtMs, isReusable }`.
   let readsBySignature = new Map();
 
@@ -37,7 +37,7 @@ export function createRecordDirectory({ syncDirectory, getCurrentTime }, uri) {
   function hasReliableSignature({ modifiedAtMs }) {
     return (
       Number.isFinite(modifiedAtMs) &&
-      Math.abs(getCurrentTime() - modifiedAtMs) > MODIFICATION_TIME_RESOLUTION_MS
+      Math.abs(getCurrentTimeMs() - modifiedAtMs) > MODIFICATION_TIME_RESOLUTION_MS
     );
   }
 
@@ -54,7 +54,7 @@ export function createRecordDirectory({ syncDirectory, getCurrentTime }, uri) {
       return { problem: 'notDownloaded' };
     }
     const isReusable = hasReliableSignature(file);
-    const firstReadAtMs = previousRead?.firstReadAtMs ?? getCurrentTime();
+    const firstReadAtMs = previousRead?.firstReadAtMs ?? getCurrentTimeMs();
     try {
       return { ...(await readRecordFile(file)), firstReadAtMs, isReusable };
     } catch {
@@ -63,7 +63,7 @@ export function createRecordDirectory({ syncDirectory, getCurrentTime }, uri) {
   }
 
   function isPending({ problem, firstReadAtMs }) {
-    const isRecent = Math.abs(getCurrentTime() - firstReadAtMs) < PARTIAL_FILE_TIMEOUT_MS;
+    const isRecent = Math.abs(getCurrentTimeMs() - firstReadAtMs) < PARTIAL_FILE_TIMEOUT_MS;
     return problem === 'notDownloaded' || (problem === 'incomplete' && isRecent);
   }
 

@@ -17,7 +17,7 @@ const INITIAL_CLOUD_STATE = { failure: null, isComplete: true, skippedCount: 0, 
  * `failure` is null, 'directory' or 'storage', and `isComplete` is false while files are arriving.
  */
 export function createSyncStore(services, stores) {
-  const { syncDirectory, getCurrentTime, host } = services;
+  const { syncDirectory, getCurrentTimeMs, host } = services;
   const { library, notice, settings } = stores;
   let isActive = false;
 
@@ -68,7 +68,7 @@ export function createSyncStore(services, stores) {
       }
       set({ failure, isComplete, skippedCount, newerFileCount });
       if (!failure) {
-        settings.getState().updateSettings({ lastSyncAt: toTimestamp(getCurrentTime()) });
+        settings.getState().updateSettings({ lastSyncAt: toTimestamp(getCurrentTimeMs()) });
       }
     }
 

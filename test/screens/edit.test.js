@@ -13,15 +13,15 @@ import { trackRenders } from '../support/trackRenders.js';
 
 jest.useFakeTimers();
 
-const pressControl = (label) => fireEvent.press(screen.getByLabelText(label));
+const pressByLabel = (label) => fireEvent.press(screen.getByLabelText(label));
 const getValueText = (name) => screen.getByLabelText(name).props['aria-valuetext'];
 
 /** Opens `panelName` with Init loaded. */
 async function renderPanel(panelName, options) {
   const app = await renderApp(options);
   act(() => app.stores.patch.getState().loadPreset(INIT_PRESET));
-  pressControl('Edit');
-  pressControl(panelName);
+  pressByLabel('Edit');
+  pressByLabel(panelName);
   await act(async () => {});
   return { ...app, getPatch: () => app.stores.patch.getState().patch };
 }
@@ -53,24 +53,24 @@ describe('the panels', () => {
       }
     }
     function chooseOption(path, ...labels) {
-      expectChange(path, () => labels.forEach(pressControl));
+      expectChange(path, () => labels.forEach(pressByLabel));
       turnNewKnobs();
     }
 
     chooseOption('model', 'Model: Analog', 'Modal');
-    pressControl('Filter');
+    pressByLabel('Filter');
     chooseOption('filterType', 'Morph');
     for (const label of ['Envelopes', 'Filter envelope', 'Pitch envelope', 'LFO']) {
-      pressControl(label);
+      pressByLabel(label);
       turnNewKnobs();
     }
     chooseOption('lfoShape', 'Drift');
     chooseOption('lfoTarget', 'Material');
     chooseOption('lfoSync', 'LFO sync');
-    pressControl('FX');
+    pressByLabel('FX');
     for (let slotIndex = 0; slotIndex < EFFECT_SLOT_COUNT; slotIndex += 1) {
       const slotName = `Slot ${slotIndex + 1}`;
-      pressControl(slotName);
+      pressByLabel(slotName);
       for (const { type, label, parameters } of EFFECTS.slice(1)) {
         chooseOption(`fx.${slotIndex}.type`, new RegExp(`^${slotName} effect:`), label);
         if (parameters.some(({ key }) => key === 'isTempoSynced')) {
@@ -89,7 +89,7 @@ describe('the panels', () => {
     await renderPanel('Source', { size: PHONE_LANDSCAPE });
     expect(getVisibleKnobPaths()).toEqual(['edit1', 'edit2', 'subLevel', 'drive', 'width']);
 
-    pressControl('Voice');
+    pressByLabel('Voice');
 
     expect(getVisibleKnobPaths()).toEqual(['glide', 'voices', 'keyboardLowNote', 'output']);
   });
@@ -108,7 +108,7 @@ describe('the panels', () => {
     expect(getPatch().cutoff).toBeLessThan(3000);
     expect(getPatch().resonance).toBeGreaterThan(0.3);
 
-    pressControl('Undo');
+    pressByLabel('Undo');
     expect(getPatch()).toEqual(INIT_PATCH);
   });
 });
@@ -156,13 +156,13 @@ describe('a knob', () => {
 
   test('takes a typed value after refusing text that is no value', async () => {
     const { engine } = await renderPanel('Filter');
-    pressControl('Enter Cutoff');
+    pressByLabel('Enter Cutoff');
     fireEvent.changeText(screen.getByLabelText('Value'), 'dark');
-    pressControl('Set');
+    pressByLabel('Set');
     expect(screen.getByText('Enter a value from 20.0 Hz to 20.0 kHz.')).toBeOnTheScreen();
 
     fireEvent.changeText(screen.getByLabelText('Value'), '1,5k');
-    pressControl('Set');
+    pressByLabel('Set');
 
     expect(engine.setParam).toHaveBeenLastCalledWith('cutoff', 1500);
     expect(screen.queryByLabelText('Value')).toBeNull();
@@ -172,8 +172,8 @@ describe('a knob', () => {
     const { stores } = await renderPanel('Source');
     act(() => stores.patch.getState().setParameter('model', 'Chord'));
 
-    pressControl('Enter Edit 1 · Chord');
-    pressControl('Min 7');
+    pressByLabel('Enter Edit 1 · Chord');
+    pressByLabel('Min 7');
 
     expect(getValueText('Edit 1 · Chord')).toBe('Min 7');
   });
@@ -200,13 +200,13 @@ describe('a knob', () => {
 describe('the actions', () => {
   test('Undo removes a variation and Redo restores it', async () => {
     const { getPatch } = await renderPanel('Source');
-    pressControl('Vary');
+    pressByLabel('Vary');
     const variation = getPatch();
 
-    pressControl('Undo');
+    pressByLabel('Undo');
     expect(getPatch()).toEqual(INIT_PATCH);
 
-    pressControl('Redo');
+    pressByLabel('Redo');
     expect(getPatch()).toBe(variation);
   });
 
@@ -214,10 +214,10 @@ describe('the actions', () => {
     const { engine } = await renderPanel('Filter');
     dragKnob('resonance', [0, -100]);
 
-    pressControl('Compare');
+    pressByLabel('Compare');
     expect(getValueText('Resonance')).toBe('0%');
 
-    pressControl('Play');
+    pressByLabel('Play');
     expect(engine.loadPatch).toHaveBeenLastCalledWith({ ...INIT_PATCH, resonance: 0.5 });
   });
 });
@@ -249,7 +249,7 @@ describe('MIDI Learn', () => {
     longPressKnob('cutoff');
     expect(screen.getByText('Move a knob or fader')).toBeOnTheScreen();
 
-    pressControl('Cancel');
+    pressByLabel('Cancel');
 
     expect(engine.setMidiLearnActive).toHaveBeenLastCalledWith(false);
     expect(screen.queryByText('Move a knob or fader')).toBeNull();
@@ -258,7 +258,7 @@ describe('MIDI Learn', () => {
   test('names the controller and the knob that it moved from', async () => {
     const { learnMapping } = await renderWithController();
     await learnMapping('resonance', 74);
-    pressControl('Done');
+    pressByLabel('Done');
 
     await learnMapping('cutoff', 74);
 
@@ -269,10 +269,10 @@ describe('MIDI Learn', () => {
   test('removes the mapping of a mapped knob', async () => {
     const { learnMapping, getMappings } = await renderWithController();
     await learnMapping('cutoff', 74);
-    pressControl('Done');
+    pressByLabel('Done');
     longPressKnob('cutoff');
 
-    await act(async () => pressControl('Remove mapping'));
+    await act(async () => pressByLabel('Remove mapping'));
 
     expect(getMappings()).toEqual([]);
   });
@@ -280,7 +280,7 @@ describe('MIDI Learn', () => {
   test('a mapped knob says when it waits for its controller', async () => {
     const { learnMapping, engine } = await renderWithController();
     await learnMapping('cutoff', 74);
-    pressControl('Done');
+    pressByLabel('Done');
 
     act(() => engine.emitChanges({ softTakeoverPaths: ['cutoff'] }));
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { createMemoryStorage } from '../../dev/memoryStorage.js';
 import { PRESET_GROUPS } from '../../src/constants/presets/index.js';
 import { FACTORY_PRESETS, INIT_PRESET } from '../../src/domain/factoryPresets.js';
@@ -6,19 +6,13 @@ import { getNoteName } from '../../src/domain/noteNames.js';
 import { serializePresetFile } from '../../src/domain/presetFile.js';
 import { createTextFile } from '../support/fakeFiles.js';
 import { buildPreset, buildPresets, getNames } from '../support/presetBuilders.js';
-import { openTab, renderApp, TABLET } from '../support/renderApp.js';
+import { openTab, pressControl, renderApp, TABLET } from '../support/renderApp.js';
 
 jest.useFakeTimers();
 
 const PAD = buildPreset(1, 'My Pad', { patch: { cutoff: 777, fx: [{ type: 'Reverb' }] } });
 const LEAD = buildPreset(2, 'My Lead', { patch: { model: 'Sync', glide: 80 } });
 const EMPTY_USER_TEXT = 'No saved sounds yet — tap Save';
-
-/** Presses the control with this accessibility label, and waits for the storage write. */
-async function pressControl(label) {
-  const control = screen.getByLabelText(label);
-  await act(async () => fireEvent.press(control));
-}
 
 function selectCategory(category) {
   return pressControl(new RegExp(`^${category}, `));

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createMemoryStorage } from '../../dev/memoryStorage.js';
 import { createMemoryDirectory, createMemorySyncDirectory } from '../../dev/memorySyncDirectory.js';
 import { createSimulatedEntitlements } from '../../dev/simulatedEntitlements.js';
@@ -9,7 +9,7 @@ import { SCAN_DURATION_MS } from '../../src/stores/bluetoothStore.js';
 import { createFakeHost } from '../support/fakeHost.js';
 import { dragKnob, longPressKnob } from '../support/knobGestures.js';
 import { createRealEngine } from '../support/realEngine.js';
-import { openTab, renderApp, setAppState } from '../support/renderApp.js';
+import { openTab, pressControl, renderApp, setAppState } from '../support/renderApp.js';
 import { launchDevice } from '../support/sync/testDevices.js';
 
 const MAPPINGS = [
@@ -18,11 +18,6 @@ const MAPPINGS = [
 ];
 
 beforeEach(() => jest.useFakeTimers());
-
-async function pressControl(label) {
-  const control = screen.getAllByLabelText(label).at(-1);
-  await act(async () => fireEvent.press(control));
-}
 
 async function openSettings(services) {
   const app = await renderApp({ services });

@@ -26,7 +26,7 @@ export function createTestServices(overrides = {}) {
     keepAwake: { setEnabled: jest.fn() },
     splashScreen: { hide: jest.fn() },
     createId: () => randomUUID(),
-    getCurrentTime: () => Date.now(),
+    getCurrentTimeMs: () => Date.now(),
     host: null,
     ...overrides,
   };

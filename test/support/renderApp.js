@@ -43,6 +43,12 @@ export function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
+/** Presses the topmost control with this accessibility label, and waits for what it starts. */
+export async function pressControl(label) {
+  const control = screen.getAllByLabelText(label).at(-1);
+  await act(async () => fireEvent.press(control));
+}
+
 export function openTab(name) {
   fireEvent.press(screen.getByRole('tab', { name }));
 }

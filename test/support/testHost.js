@@ -17,7 +17,7 @@ export function createTestExtension(serviceOverrides) {
     files: createFakeFiles(),
     haptics: { playTick() {} },
     createId: () => randomUUID(),
-    getCurrentTime: () => Date.now(),
+    getCurrentTimeMs: () => Date.now(),
     ...serviceOverrides,
   });
 }

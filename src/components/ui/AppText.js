@@ -1,12 +1,11 @@
 import { StyleSheet, Text } from 'react-native';
-import { FONTS } from '../../constants/theme.js';
+import { FONTS, MAX_PROSE_FONT_SCALE } from '../../constants/theme.js';
 import { useAllowsFontScaling } from '../../hooks/useAllowsFontScaling.js';
 import { useTheme } from '../../hooks/useTheme.js';
 
 // Controls have fixed positions on the instrument, so their text grows less than prose does.
 const CONTROL_VARIANTS = ['title', 'button', 'label', 'value', 'valueLarge'];
 const MAX_CONTROL_FONT_SCALE = 1.2;
-const MAX_PROSE_FONT_SCALE = 1.6;
 const MUTED_VARIANTS = ['caption', 'label'];
 
 /** `variant` names a style below; `tone` names a theme colour. */

@@ -54,7 +54,7 @@ export function createMidiActions({ random, services: { midiDevices } }) {
 
   /** `sendInput` receives a connected device and a channel. */
   function createAction(name, weight, sendInput) {
-    function run() {
+    function runAction() {
       const device = random.pickItem(DEVICES);
       act(() => {
         if (!isConnected(device)) {
@@ -63,7 +63,7 @@ export function createMidiActions({ random, services: { midiDevices } }) {
         sendInput(device, random.pickItem(CHANNELS));
       });
     }
-    return { name, weight, run };
+    return { name, weight, run: runAction };
   }
 
   const createMessageAction = (name, weight, status, getData) =>

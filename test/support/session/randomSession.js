@@ -12,7 +12,7 @@ import { findVisibleControls } from './visibleControls.js';
 const MEASURED_VIEW_SIZE = { width: 360, height: 420 };
 // With 0 frames, two actions reach the engine before it renders.
 const FRAME_COUNTS = [0, 0, 1, 1, 2, 5];
-const SETTLE_FRAME_COUNT = 20;
+const RELEASE_FRAME_COUNT = 20;
 // Longer than the longest release, which is 20 s.
 const MAX_RELEASE_SECONDS = 30;
 
@@ -73,7 +73,7 @@ export async function startRandomSession(seed) {
         await input.releaseAll();
       }
       act(() => stores.performance.getState().setParameter('isLatchEnabled', false));
-      await advanceFrames(SETTLE_FRAME_COUNT);
+      await advanceFrames(RELEASE_FRAME_COUNT);
       for (let seconds = 0; seconds < MAX_RELEASE_SECONDS; seconds += 1) {
         if (engine.getMeter().voiceCount > 0) {
           render(1);

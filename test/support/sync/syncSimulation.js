@@ -38,9 +38,9 @@ function createSimulation(seed) {
 async function createDevice(simulation) {
   const { random, faults, provider, user, createId } = simulation;
   const skewMs = random.pickItem(CLOCK_SKEWS_MS);
-  const getCurrentTime = () => simulation.timeMs + skewMs;
-  const cloudDirectory = createMemoryDirectory({ getCurrentTime });
-  const sharedDirectory = createMemoryDirectory({ uri: 'memory://app-group', getCurrentTime });
+  const getCurrentTimeMs = () => simulation.timeMs + skewMs;
+  const cloudDirectory = createMemoryDirectory({ getCurrentTimeMs });
+  const sharedDirectory = createMemoryDirectory({ uri: 'memory://app-group', getCurrentTimeMs });
   const syncDirectory = createMemorySyncDirectory({ cloudDirectory, sharedDirectory });
   const faultOptions = { random, faults, truncatingUri: cloudDirectory.uri };
   provider.addReplica(cloudDirectory);
@@ -78,7 +78,7 @@ async function createDevice(simulation) {
 
   const appServices = {
     createId,
-    getCurrentTime,
+    getCurrentTimeMs,
     storage: createMemoryStorage(),
     syncDirectory: addDirectoryFaults(syncDirectory, {
       ...faultOptions,
@@ -87,7 +87,7 @@ async function createDevice(simulation) {
   };
   const pluginServices = {
     createId,
-    getCurrentTime,
+    getCurrentTimeMs,
     syncDirectory: addDirectoryFaults(syncDirectory, faultOptions),
   };
   device.stores = await launchSyncDevice(appServices);

@@ -23,7 +23,7 @@ export async function launchDevice({ cloudDirectory, sharedDirectory, ...service
     storage: createMemoryStorage(),
     syncDirectory: createMemorySyncDirectory({ cloudDirectory, sharedDirectory }),
     createId: randomUUID,
-    getCurrentTime: () => Date.now(),
+    getCurrentTimeMs: () => Date.now(),
     ...serviceOverrides,
   };
   const stores = await launchSyncDevice(services);

@@ -149,7 +149,7 @@ describe('undo and redo', () => {
 
   test('controller changes are one step until they pause', async () => {
     let timeMs = 0;
-    const { getState, engine } = await launchWithInit({ getCurrentTime: () => timeMs });
+    const { getState, engine } = await launchWithInit({ getCurrentTimeMs: () => timeMs });
     for (const cutoff of [9000, 6000, 4000]) {
       timeMs += CONTROLLER_STEP_TIMEOUT_MS;
       emitCutoff(engine, cutoff);

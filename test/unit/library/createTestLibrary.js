@@ -21,7 +21,7 @@ export async function createTestLibrary(storage = createMemoryStorage(), service
   const services = {
     storage,
     createId: () => buildId((lastIdNumber += 1)),
-    getCurrentTime: () => Date.parse(BUILD_TIMESTAMP),
+    getCurrentTimeMs: () => Date.parse(BUILD_TIMESTAMP),
     ...serviceOverrides,
   };
   const library = createLibraryStore(services, { notice });

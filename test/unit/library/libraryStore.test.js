@@ -94,7 +94,7 @@ describe('changes', () => {
 });
 
 describe('with a clock that is behind', () => {
-  const createLibrary = () => createLibraryWith([PAD], { getCurrentTime: () => 0 });
+  const createLibrary = () => createLibraryWith([PAD], { getCurrentTimeMs: () => 0 });
 
   test.each([
     ['an overwrite', (state) => state.savePreset('My Pad', DARK_PATCH)],

@@ -69,8 +69,8 @@ describe('exporting', () => {
   });
 
   test('a pack is named after the local date', async () => {
-    const getCurrentTime = () => new Date(2027, 0, 10, 23, 30).getTime();
-    const { files, getActions } = await launchApp({ getCurrentTime });
+    const getCurrentTimeMs = () => new Date(2027, 0, 10, 23, 30).getTime();
+    const { files, getActions } = await launchApp({ getCurrentTimeMs });
 
     await getActions().exportPresetPack();
 

@@ -166,8 +166,8 @@ test.each([
   ['unknown', () => null],
 ])(
   'an edit of the same size is found when the modification time is %s',
-  async (_, getCurrentTime) => {
-    cloudDirectory = createMemoryDirectory({ getCurrentTime });
+  async (_, getCurrentTimeMs) => {
+    cloudDirectory = createMemoryDirectory({ getCurrentTimeMs });
     cloudDirectory.putFile(PAD_FILE_NAME, PAD_TEXT);
     const device = await launchDevice({ cloudDirectory });
 

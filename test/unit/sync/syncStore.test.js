@@ -54,7 +54,7 @@ describe('between two devices', () => {
 
   test('edits made in turn leave no copy, even if one clock is a day behind', async () => {
     const [deviceA, deviceB] = await launchSyncedDevices({
-      getCurrentTime: () => Date.now() - 86400000,
+      getCurrentTimeMs: () => Date.now() - 86400000,
     });
 
     await deviceB.savePreset('Pad', 2000);
