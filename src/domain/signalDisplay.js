@@ -7,6 +7,9 @@ export const SILENCE_PEAK = 0.0005;
 
 // A peak fills this much of the scope's half-height, unless that needs more than the maximum gain.
 const SCOPE_FILL_RATIO = 0.62;
+// In a low scope a peak stops this many points from the edge, below the captions, unless that
+// would more than halve the waveform.
+const SCOPE_CAPTION_HEIGHT = 22;
 const MAX_SCOPE_GAIN = 8;
 const SCOPE_GAIN_RISE_PER_FRAME = 1.02;
 
@@ -31,11 +34,13 @@ export function getScopePath(samples, width, height) {
   if (samples.length < 2) {
     return `M0 ${centerY}H${width}`;
   }
+  const scaleBelowCaptions = (centerY - SCOPE_CAPTION_HEIGHT) / SCOPE_FILL_RATIO;
+  const scaleY = Math.min(centerY, Math.max(scaleBelowCaptions, centerY / 2));
   const stepX = width / (samples.length - 1);
   let path = '';
   for (let index = 0; index < samples.length; index += 1) {
     const x = Math.round(index * stepX * 10) / 10;
-    const y = Math.round((1 - samples[index]) * centerY * 10) / 10;
+    const y = Math.round((centerY - samples[index] * scaleY) * 10) / 10;
     path += `${index === 0 ? 'M' : 'L'}${x} ${y}`;
   }
   return path;

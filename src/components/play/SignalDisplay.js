@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     height: 20,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
+    gap: SPACING.sm,
   },
   tuning: { flex: 1, flexDirection: 'row' },
   clip: { position: 'absolute', bottom: 6, right: 6 },

@@ -9,7 +9,9 @@ import CategoryButton from './CategoryButton.js';
 
 /** A row of chips above the list or, on a tablet, a sidebar beside it. */
 function CategoryPicker({ presetsByCategory, selectedCategory, sidebarColumnCount, onSelect }) {
-  const { isTablet } = useLayout();
+  const { isTablet, isWide, gutter } = useLayout();
+  // In portrait the chips run to the screen's edges, where a partly visible one shows that they scroll.
+  const edgeInset = isWide ? 0 : gutter;
   const scrollViewRef = useRef(null);
 
   // A search selects the first category, which may be scrolled out of view.
@@ -27,8 +29,10 @@ function CategoryPicker({ presetsByCategory, selectedCategory, sidebarColumnCoun
       horizontal={!isTablet}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={!isTablet && styles.chips}
-      contentContainerStyle={isTablet ? styles.sidebarContent : styles.chipsContent}
+      style={!isTablet && [styles.chips, { marginHorizontal: -edgeInset }]}
+      contentContainerStyle={
+        isTablet ? styles.sidebarContent : [styles.chipsContent, { paddingHorizontal: edgeInset }]
+      }
     >
       {[...presetsByCategory].map(([category, presets]) => (
         <CategoryButton

@@ -21,7 +21,13 @@ test('raises the scope gain gradually as a note decays', () => {
 });
 
 test('draws positive samples above the centre', () => {
-  expect(getScopePath([0, 1, -0.5], 100, 40)).toBe('M0 20L50 0L100 30');
+  expect(getScopePath([0, 1, -0.5], 100, 200)).toBe('M0 100L50 0L100 150');
+});
+
+test('keeps a peak below the captions of a low scope', () => {
+  const peak = getScopeGain(Infinity, 1);
+
+  expect(getScopePath([peak, -peak], 100, 80)).toBe('M0 22L100 58');
 });
 
 test('draws silence as the centre line', () => {
