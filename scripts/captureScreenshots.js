@@ -55,6 +55,8 @@ async function captureScreen(browser, { themeName, presetName, keyCodes, tabName
   for (const tabName of tabNames) {
     await openTab(page, tabName);
   }
+  // A key press would draw the focus ring on the last tab.
+  await page.evaluate(() => document.activeElement.blur());
   for (const keyCode of keyCodes) {
     await page.keyboard.down(keyCode);
   }

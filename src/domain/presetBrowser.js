@@ -9,7 +9,16 @@ export const FAVORITES_CATEGORY = 'Favourites';
 
 export const EMPTY_USER_GROUP_TEXT = 'No saved sounds yet — tap Save';
 
-const GROUP_ORDER = ['User', ...PRESET_GROUPS, 'Init'];
+/** Init is near the top of the list but last here, so that a phone has room for a factory group. */
+export const PICKER_CATEGORIES = [
+  ALL_CATEGORY,
+  FAVORITES_CATEGORY,
+  'User',
+  ...PRESET_GROUPS,
+  'Init',
+];
+
+const GROUP_ORDER = ['User', 'Init', ...PRESET_GROUPS];
 const LATIN_DIACRITICS = /[\u0300-\u036f]/g;
 
 function toSearchText(text) {

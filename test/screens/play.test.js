@@ -11,6 +11,8 @@ import { trackRenders } from '../support/trackRenders.js';
 
 jest.useFakeTimers();
 
+const SILENT_METER = { left: 0, right: 0, isClipping: false, voiceCount: 0 };
+
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTime(durationMs));
 const getPatchOverview = () =>
   screen.getByTestId('patch-overview', { includeHiddenElements: true });
@@ -172,9 +174,12 @@ describe('the scope and meter', () => {
   });
 
   test("show the patch's signal path while nothing sounds", async () => {
-    const { stores } = await renderPlay();
+    const { engine, stores } = await renderPlay();
+    engine.getMeter.mockReturnValue(SILENT_METER);
+    await advanceTime(100);
 
     act(() => stores.patch.getState().selectEffect(1, 'Reverb'));
+    await advanceTime(3000);
 
     expect(getPatchOverview()).toHaveTextContent('AnalogLow PassAmpReverb');
   });
@@ -182,7 +187,7 @@ describe('the scope and meter', () => {
   test('hide the signal path until two seconds after a sound ends', async () => {
     const { engine } = await renderPlay();
 
-    engine.getMeter.mockReturnValue({ left: 0, right: 0, isClipping: false, voiceCount: 0 });
+    engine.getMeter.mockReturnValue(SILENT_METER);
     await advanceTime(1500);
     expect(getPatchOverview()).toHaveAnimatedStyle({ opacity: 0 });
 

@@ -2,7 +2,7 @@ import { memo, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { SPACING } from '../../constants/theme.js';
-import { ALL_CATEGORY } from '../../domain/presetBrowser.js';
+import { ALL_CATEGORY, PICKER_CATEGORIES } from '../../domain/presetBrowser.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import Card from '../ui/Card.js';
 import CategoryButton from './CategoryButton.js';
@@ -34,11 +34,11 @@ function CategoryPicker({ presetsByCategory, selectedCategory, sidebarColumnCoun
         isTablet ? styles.sidebarContent : [styles.chipsContent, { paddingHorizontal: edgeInset }]
       }
     >
-      {[...presetsByCategory].map(([category, presets]) => (
+      {PICKER_CATEGORIES.map((category) => (
         <CategoryButton
           key={category}
           category={category}
-          presetCount={presets.length}
+          presetCount={presetsByCategory.get(category).length}
           isSelected={category === selectedCategory}
           isChip={!isTablet}
           rowWidth={`${100 / sidebarColumnCount}%`}
