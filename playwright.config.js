@@ -11,7 +11,8 @@ export default defineConfig({
   outputDir: 'build/browser-tests',
   reporter: 'list',
   workers: 1,
-  timeout: 60000,
+  // A development server bundles on the first request, which counts towards a test's timeout.
+  timeout: runningPreviewUrl ? 180000 : 60000,
   expect: { timeout: 15000 },
   use: {
     baseURL: runningPreviewUrl ?? exportUrl,

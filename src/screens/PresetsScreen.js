@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import CategoryPicker from '../components/presets/CategoryPicker.js';
@@ -35,7 +34,6 @@ export default function PresetsScreen() {
   const layout = useLayout();
   const { isWide, isTablet, gap } = layout;
   const sidebar = getSidebar(layout);
-  const isFocused = useIsFocused();
   const userPresets = useAppStore('library', (state) => state.userPresets);
   const favoritePresetIds = useAppStore('settings', (state) => state.favoritePresetIds);
   const [category, setCategory] = useState(ALL_CATEGORY);
@@ -89,7 +87,6 @@ export default function PresetsScreen() {
               category={category}
               query={query}
               columnCount={getColumnCount(layout)}
-              isVisible={isFocused}
             />
           )}
         </Card>

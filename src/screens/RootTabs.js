@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { renderScreenLayout } from '../components/frame/ScreenStoresProvider.js';
+import { renderScreenLayout } from '../components/frame/PausableScreen.js';
 import TabBar from '../components/frame/TabBar.js';
 import { SPACING } from '../constants/theme.js';
 import { useLayout } from '../hooks/useLayout.js';

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
@@ -42,7 +43,8 @@ function getRevealingOffset(rowLayout, viewport) {
 }
 
 /** The virtualized list. It keeps the loaded preset in view, and starts a search at the top. */
-export default function PresetList({ presetsByCategory, category, query, columnCount, isVisible }) {
+export default function PresetList({ presetsByCategory, category, query, columnCount }) {
+  const navigation = useNavigation();
   const { height } = useLayout();
   const loadedPreset = useAppStore('patch', (state) => state.preset);
   const listRef = useRef(null);
@@ -80,7 +82,8 @@ export default function PresetList({ presetsByCategory, category, query, columnC
   });
   const followLoadedPreset = useEffectEvent(revealLoadedRow);
   useEffect(() => resetScrollPosition(), [query]);
-  useEffect(() => followLoadedPreset(), [loadedPreset, columnCount, isVisible]);
+  useEffect(() => followLoadedPreset(), [loadedPreset, columnCount]);
+  useEffect(() => navigation.addListener('focus', () => followLoadedPreset()), [navigation]);
 
   const renderRow = useCallback(
     ({ item: row }) => (

@@ -14,6 +14,8 @@ export const test = baseTest.extend({
         errorMessages.push(message.text());
       }
     });
+    // On a development server, Fast Refresh would remount the app under a held finger.
+    await page.routeWebSocket(/.*/, () => {});
     await page.addInitScript(installOutputProbe);
     await provide(page);
     expect(errorMessages).toEqual([]);
