@@ -11,14 +11,16 @@ const MAX_DRAG_DISTANCE = 300;
 
 // A tap on any control would seldom reach these among the many rows and knobs.
 const FREQUENT_TAPS = [
-  { name: 'screen', weight: 5, pattern: /^(Play|Edit|Presets|Settings)$/ },
+  { name: 'screen', weight: 3, pattern: /^(Play|Edit|Presets|Settings)$/ },
+  { name: 'instrument screen', weight: 2, pattern: /^(Play|Edit)$/ },
   { name: 'panel', weight: 2, pattern: /^(Source|Filter|Envelopes|LFO|FX)$/ },
   { name: 'Hold or Arp', weight: 2, pattern: /^(Hold|Arp)/ },
   { name: 'step preset', weight: 2, pattern: /^(Next|Previous) preset$/ },
   { name: 'history', weight: 2, pattern: /^(Undo|Redo|Compare|Vary)$/ },
-  { name: 'save', weight: 2, pattern: /^(Save|Overwrite|Options for)/ },
+  { name: 'save', weight: 4, pattern: /^(Save|Options for)/ },
+  { name: 'confirm', weight: 8, pattern: /^(Overwrite|Set$|Import \d|Rename|Duplicate|Delete)/ },
   { name: 'tuning', weight: 1, pattern: /tuning|Thai 7|^Custom/i },
-  { name: 'close', weight: 6, pattern: /^(Close|Cancel|Done)$/ },
+  { name: 'close', weight: 10, pattern: /^(Close|Cancel|Done)$/ },
 ];
 
 /** Calls the callbacks `names` in order, each with the props of the latest render. */
@@ -89,7 +91,7 @@ export function createControlActions({ random }) {
     const field = random.pickItem(textFields);
     if (field) {
       fireEvent.changeText(field, random.pickItem(TEXTS));
-      if (random.hasOccurred(0.5)) {
+      if (random.hasOccurred(0.8)) {
         await act(async () => fireEvent(field, 'submitEditing'));
       }
     }
@@ -98,9 +100,9 @@ export function createControlActions({ random }) {
   return {
     actions: [
       { name: 'tap', weight: 14, run: createCompleteGesture(TAP) },
-      { name: 'drag', weight: 14, run: advanceTouch },
-      { name: 'MIDI Learn', weight: 1.5, run: createCompleteGesture(LONG_PRESS) },
-      { name: 'type', weight: 4, run: typeText },
+      { name: 'drag', weight: 22, run: advanceTouch },
+      { name: 'MIDI Learn', weight: 1, run: createCompleteGesture(LONG_PRESS) },
+      { name: 'type', weight: 10, run: typeText },
       ...FREQUENT_TAPS.map(({ name, weight, pattern }) => ({
         name,
         weight,

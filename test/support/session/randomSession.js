@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildId } from '../presetBuilders.js';
 import { createRealEngine } from '../realEngine.js';
 import { fireLayout, renderApp } from '../renderApp.js';
@@ -39,10 +39,11 @@ export async function startRandomSession(seed) {
     (createInput) => createInput(context)
   );
   const actions = [...inputs.flatMap((input) => input.actions), ...createSystemActions(context)];
+  const appFrame = screen.getByTestId('app-frame');
   const measuredViews = new WeakSet();
 
   function layOutControls() {
-    const controls = findVisibleControls();
+    const controls = findVisibleControls(appFrame);
     const newViews = controls.measuredViews.filter((view) => !measuredViews.has(view));
     if (newViews.length === 0) {
       return controls;

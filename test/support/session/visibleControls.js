@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import PianoKey from '../../../src/components/keyboard/PianoKey.js';
@@ -11,10 +10,11 @@ function isHidden({ props, type }) {
 }
 
 /**
- * Returns what a finger can reach: the gesture `detectors`, the piano's `keys`, the `textFields`,
- * and the `measuredViews` that wait for a layout. One pass costs far less than four queries.
+ * Returns what a finger can reach inside `appFrame`: the gesture `detectors`, the piano's `keys`,
+ * the `textFields`, and the `measuredViews` that wait for a layout. One pass costs far less than
+ * four queries.
  */
-export function findVisibleControls() {
+export function findVisibleControls(appFrame) {
   const controls = { detectors: [], keys: [], textFields: [], measuredViews: [] };
 
   function visitElement(element) {
@@ -35,7 +35,7 @@ export function findVisibleControls() {
     element.children.forEach(visitElement);
   }
 
-  screen.getByTestId('app-frame').children.forEach(visitElement);
+  appFrame.children.forEach(visitElement);
   return controls;
 }
 
