@@ -1,5 +1,9 @@
-const BABEL_TRANSFORM = {
-  '\\.js$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }],
+// Node runs this code as written, so only the module syntax is transformed.
+const MODULE_TRANSFORM = {
+  '\\.js$': [
+    'babel-jest',
+    { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] },
+  ],
 };
 
 function createNodeProject(name) {
@@ -7,7 +11,9 @@ function createNodeProject(name) {
     displayName: name,
     testEnvironment: 'node',
     testMatch: [`<rootDir>/test/${name}/**/*.test.js`],
-    transform: BABEL_TRANSFORM,
+    transform: MODULE_TRANSFORM,
+    // A global lookup is slow in Jest's sandbox, and audio analysis calls Math in every loop.
+    sandboxInjectedGlobals: ['Math'],
   };
 }
 
@@ -29,6 +35,8 @@ function createScreenProject(platform) {
 }
 
 export default {
+  // The default leaves one core idle, which halves the speed on a two-core machine.
+  maxWorkers: '100%',
   testTimeout: 60000,
   projects: [
     createNodeProject('unit'),

@@ -1,6 +1,5 @@
 /** Time-domain measurements of one channel of samples. */
 
-// Global lookups are slow inside Jest's sandbox, so the loops use local bindings.
 const { abs, floor, log10, log2, max, round, sqrt } = Math;
 
 const MIN_AMPLITUDE = 1e-15;

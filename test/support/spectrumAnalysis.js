@@ -3,7 +3,6 @@ import FFT from 'fft.js';
 
 import { getIntervalCents, toDecibels } from './signalAnalysis.js';
 
-// Global lookups are slow inside Jest's sandbox, so the loops use local bindings.
 const { abs, ceil, cos, exp, floor, log, log2, max, min, round, sqrt, PI } = Math;
 
 // The seven-term Blackman-Harris window: side lobes below -180 dB, main lobe of ±7 bins.

@@ -21,7 +21,6 @@ import {
 
 const MAX_ZIPPER_DB = -55;
 const KNOB_POSITIONS = [0, 0.25, 0.5, 0.75, 1];
-// Global lookups are slow inside Jest's sandbox, so the loop over bins uses a local binding.
 const { abs } = Math;
 const KNOBS = [
   ['edit1', 'Edit1'],
