@@ -37,7 +37,8 @@ function createScreenProject(platform) {
 export default {
   // The default leaves one core idle, which halves the speed on a two-core machine.
   maxWorkers: '100%',
-  testTimeout: 60000,
+  // With an empty cache, the first screen test also waits for Babel to transform React Native.
+  testTimeout: 180000,
   projects: [
     createNodeProject('unit'),
     createNodeProject('engine'),
