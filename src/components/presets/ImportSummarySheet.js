@@ -94,7 +94,8 @@ export default function ImportSummarySheet({ currentImport }) {
             <ImportEntryRow entry={entry} height={rowHeight} isFirst={index === 0} />
           )}
           getItemLayout={(_, index) => ({ index, offset: index * rowHeight, length: rowHeight })}
-          windowSize={3}
+          initialNumToRender={Math.ceil(MAX_VISIBLE_ROW_COUNT)}
+          windowSize={2}
           style={{ maxHeight: MAX_VISIBLE_ROW_COUNT * rowHeight }}
         />
       </Card>

@@ -105,7 +105,7 @@ export default function PresetList({ presetsByCategory, category, query, columnC
       renderItem={renderRow}
       getItemLayout={(_, index) => rowLayouts[index]}
       initialNumToRender={Math.ceil((height * MAX_LIST_HEIGHT_RATIO) / rowHeight)}
-      windowSize={3}
+      windowSize={2}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
