@@ -21,7 +21,8 @@ const VPM_RATIO_NAMES = [0.5, 1, 1.5, 2, 3, 3.5, 4, 5, 6, 7, 9, 11, 14].map((rat
 
 /**
  * The order is stored in host projects: only append. An EDIT knob with `stepNames` selects the step
- * at index `round(value * (stepNames.length - 1))`; any other is continuous.
+ * at index `round(value * (stepNames.length - 1))`; any other is continuous. With
+ * `followsFilterEnvelope`, that envelope moves EDIT 1 whatever the filter's envelope amount.
  */
 export const MODELS = [
   {
@@ -53,6 +54,7 @@ export const MODELS = [
     description: 'A hard-synced saw that the filter envelope tears open.',
     edit1: { label: 'Ratio' },
     edit2: { label: 'Sweep' },
+    followsFilterEnvelope: true,
   },
   {
     name: 'Unison',
@@ -77,6 +79,7 @@ export const MODELS = [
     description: 'Phase modulation for tines, glass and bells.',
     edit1: { label: 'Index' },
     edit2: { label: 'Ratio', stepNames: VPM_RATIO_NAMES },
+    followsFilterEnvelope: true,
   },
   {
     name: 'Additive',
@@ -107,12 +110,14 @@ export const MODELS = [
     description: 'A sine folded over itself until it sparkles.',
     edit1: { label: 'Fold' },
     edit2: { label: 'Bias' },
+    followsFilterEnvelope: true,
   },
   {
     name: 'FM FB',
     description: 'A sine fed back into itself, from mellow to raw noise.',
     edit1: { label: 'Feedback' },
     edit2: { label: 'Hollow' },
+    followsFilterEnvelope: true,
   },
   {
     name: 'Modal',

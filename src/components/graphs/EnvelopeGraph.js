@@ -6,5 +6,7 @@ import Graph from './Graph.js';
 export default function EnvelopeGraph({ envelope }) {
   const values = useAudiblePatch((patch) => patch[envelope.path]);
   const amount = useAudiblePatch((patch) => patch[envelope.amountPath]);
-  return <Graph graph={createEnvelopeGraph(envelope, values, amount)} tone={envelope.tone} />;
+  const modelName = useAudiblePatch((patch) => patch.model);
+  const graph = createEnvelopeGraph(envelope, values, amount, modelName);
+  return <Graph graph={graph} tone={envelope.tone} />;
 }

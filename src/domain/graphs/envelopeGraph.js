@@ -1,3 +1,4 @@
+import { MODELS_BY_NAME } from '../../constants/models.js';
 import { sampleCurve } from '../curvePath.js';
 import { formatParameterValue } from '../parameterText.js';
 import { getParameter, toNormalizedValue } from '../parameterValue.js';
@@ -27,15 +28,22 @@ function createStage(start, end, curvature) {
   }));
 }
 
-function getAmountText(amountPath, amount) {
-  if (!amountPath) {
-    return '';
+/** Returns the caption that says what the envelope does, and whether it does anything. */
+function describeEffect({ path, amountPath }, amount, modelName) {
+  if (amount !== 0) {
+    const detail = amountPath ? formatParameterValue(getParameter(amountPath), amount) : '';
+    return { detail, isActive: true };
   }
-  return amount === 0 ? 'Amount is 0' : formatParameterValue(getParameter(amountPath), amount);
+  const model = MODELS_BY_NAME[modelName];
+  return path === 'filterEnv' && model.followsFilterEnvelope
+    ? { detail: `Moves ${model.edit1.label}`, isActive: true }
+    : { detail: 'Amount is 0', isActive: false };
 }
 
 /** `envelope` is a row of ENVELOPES, `values` its ADSR, and `amount` the value at `amountPath`. */
-export function createEnvelopeGraph({ path, label, amountPath }, values, amount) {
+export function createEnvelopeGraph(envelope, values, amount, modelName) {
+  const { path, label } = envelope;
+  const { detail, isActive } = describeEffect(envelope, amount, modelName);
   const getTimeAxis = (stage) => ({ path: `${path}.${stage}`, span: STAGE_SPAN });
   const getWidth = (stage) =>
     STAGE_SPAN * toNormalizedValue(getParameter(`${path}.${stage}`), values[stage]);
@@ -55,8 +63,8 @@ export function createEnvelopeGraph({ path, label, amountPath }, values, amount)
 
   return {
     title: `${label} envelope`,
-    detail: getAmountText(amountPath, amount),
-    curves: [{ points, style: amount === 0 ? 'secondary' : 'primary', fillY: 0 }],
+    detail,
+    curves: [{ points, style: isActive ? 'primary' : 'secondary', fillY: 0 }],
     ticks: [
       { x: START_X, label: 'key down' },
       { x: RELEASE_START_X, label: 'key up' },

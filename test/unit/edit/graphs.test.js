@@ -101,3 +101,12 @@ test('every model has its own glyph', () => {
 
   expect(new Set(glyphs).size).toBe(MODEL_NAMES.length);
 });
+
+test.each([
+  ['VPM', 'Moves Index'],
+  ['Analog', 'Amount is 0'],
+])('a filter envelope with no amount on %s is captioned "%s"', (model, expectedDetail) => {
+  const { filterEnv } = createPatch();
+
+  expect(createEnvelopeGraph(ENVELOPES[1], filterEnv, 0, model).detail).toBe(expectedDetail);
+});
