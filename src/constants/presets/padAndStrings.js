@@ -187,13 +187,14 @@ export const PAD_AND_STRINGS_PRESETS = [
     description: 'Pure partials that bloom and recede',
     patch: {
       model: 'Additive',
-      edit1: 0.48,
-      edit2: 0.1,
+      edit1: 0.4,
+      edit2: 0,
+      subLevel: 0.18,
       width: 0.85,
-      ampEnv: { attack: 900, release: 2600 },
+      ampEnv: { attack: 520, release: 2600 },
       lfoTarget: 'Edit1',
-      lfoRateHz: 0.21,
-      lfoDepth: 0.7,
+      lfoRateHz: 0.3,
+      lfoDepth: 0.75,
       fx: [
         {
           type: 'Reverb',
