@@ -17,8 +17,10 @@ export default function PausableScreen({ children }) {
   useLayoutEffect(() => setPaused(!isFocused), [setPaused, isFocused]);
 
   return (
-    <View style={isFocused || !size ? styles.fill : size} onLayout={handleLayout}>
-      <StoresContext value={stores}>{children}</StoresContext>
+    <View style={styles.clip}>
+      <View style={isFocused || !size ? styles.fill : size} onLayout={handleLayout}>
+        <StoresContext value={stores}>{children}</StoresContext>
+      </View>
     </View>
   );
 }
@@ -29,5 +31,7 @@ export function renderScreenLayout({ children }) {
 }
 
 const styles = StyleSheet.create({
+  // After a rotation, the size that a hidden screen keeps can exceed the navigator's.
+  clip: { flex: 1, overflow: 'hidden' },
   fill: { flex: 1 },
 });
