@@ -17,7 +17,7 @@ export default function PausableScreen({ children }) {
   useLayoutEffect(() => setPaused(!isFocused), [setPaused, isFocused]);
 
   return (
-    <View style={styles.clip}>
+    <View collapsable={false} style={[styles.fill, !isFocused && styles.clip]}>
       <View style={isFocused || !size ? styles.fill : size} onLayout={handleLayout}>
         <StoresContext value={stores}>{children}</StoresContext>
       </View>
@@ -32,6 +32,6 @@ export function renderScreenLayout({ children }) {
 
 const styles = StyleSheet.create({
   // After a rotation, the size that a hidden screen keeps can exceed the navigator's.
-  clip: { flex: 1, overflow: 'hidden' },
+  clip: { overflow: 'hidden' },
   fill: { flex: 1 },
 });
